@@ -1,0 +1,48 @@
+import { createIrrationalDisplayNumber, type DisplayNumber } from '../expression/display-number';
+import { approximateSum } from '../numbers/approximation';
+import type { PiPolynomial } from '../numbers/pi-polynomial';
+import { type AngleReduction, computePreciseSide, reduceAngle } from './angle-reduction';
+import { computeRatio, FUNCTION_TABLE } from './function-table';
+import { getStandardValue, transformStandardValue } from './standard-values';
+import { getAngleAtX, type TrigFunction } from './trig-function';
+
+/** A denominator within 10 to this power of 0 counts as a pole. */
+export const POLE_TOLERANCE_EXPONENT = -12;
+const POLE_TOLERANCE = 10 ** POLE_TOLERANCE_EXPONENT;
+
+export type Evaluation =
+  /** `isExact` is false if the angle is only within the pole tolerance. */
+  | { kind: 'pole'; isExact: boolean; reduction: AngleReduction }
+  /** `exact` at a standard angle; otherwise `decimal`, and `value.exact` is null. */
+  | { kind: 'exact' | 'decimal'; value: DisplayNumber; reduction: AngleReduction };
+
+function approximateValue({ fn, a, d, angleUnit }: TrigFunction, reduction: AngleReduction): DisplayNumber {
+  const { numerator, denominator } = FUNCTION_TABLE[fn];
+  const scaledValue = a.toNumber() * computeRatio(fn, reduction.sine, reduction.cosine);
+  const approximation = approximateSum(scaledValue, d.toNumber(), (PreciseDecimal) =>
+    computePreciseSide(numerator, reduction, angleUnit, PreciseDecimal)
+      .dividedBy(computePreciseSide(denominator, reduction, angleUnit, PreciseDecimal))
+      .times(a.toDecimalString())
+      .plus(d.toDecimalString()),
+  );
+  return createIrrationalDisplayNumber(null, approximation);
+}
+
+/** Evaluates a·fn(θ) + d at an angle that is already reduced; b and c are not used. */
+export function evaluateAtAngle(trigFunction: TrigFunction, reduction: AngleReduction): Evaluation {
+  const { fn, a, d } = trigFunction;
+  if (reduction.standardDegrees !== null) {
+    const standardValue = getStandardValue(fn, reduction.standardDegrees);
+    if (!standardValue) return { kind: 'pole', isExact: true, reduction };
+    return { kind: 'exact', value: transformStandardValue(standardValue, a, d), reduction };
+  }
+  const { denominator } = FUNCTION_TABLE[fn];
+  if (denominator !== 'radius' && Math.abs(reduction[denominator]) <= POLE_TOLERANCE) {
+    return { kind: 'pole', isExact: false, reduction };
+  }
+  return { kind: 'decimal', value: approximateValue(trigFunction, reduction), reduction };
+}
+
+export function evaluateFunction(trigFunction: TrigFunction, x: PiPolynomial): Evaluation {
+  return evaluateAtAngle(trigFunction, reduceAngle(getAngleAtX(trigFunction, x), trigFunction.angleUnit));
+}

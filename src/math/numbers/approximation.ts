@@ -1,0 +1,63 @@
+import Decimal from 'decimal.js';
+
+export interface Approximation {
+  /** Within a relative 10⁻¹⁰ of the true value. */
+  value: number;
+  /** The double whose shortest decimal notation is the correctly rounded true value. */
+  rounded: number;
+}
+
+/** Evaluates a number with the given decimal.js constructor, which determines the precision. */
+export type PreciseEvaluator = (PreciseDecimal: Decimal.Constructor) => Decimal;
+
+/** Bounds the relative error of a term computed in a few double operations (about 22 ulp). */
+const DOUBLE_RELATIVE_ERROR = 5e-15;
+const MAX_RELATIVE_ERROR = 1e-10;
+
+const MediumPrecisionDecimal = Decimal.clone({ precision: 40 });
+const MEDIUM_PRECISION_RELATIVE_ERROR = 1e-36;
+/** Resolves cos(θ) − 1 at θ = 10⁻¹⁰⁰, about the smallest angle that the inputs can produce. */
+const HighPrecisionDecimal = Decimal.clone({ precision: 230 });
+
+function getSignificantDigitCount(value: number): number {
+  return Math.abs(value) < 1 ? 6 : 7;
+}
+
+function roundDouble(value: number): number {
+  return Number(value.toPrecision(getSignificantDigitCount(value)));
+}
+
+/** Rounds half away from zero to 6 significant digits below 1, and to 7 from 1 upward. */
+export function roundDecimal(value: Decimal.Value): number {
+  const decimal = new Decimal(value);
+  const digitCount = getSignificantDigitCount(decimal.toNumber());
+  return decimal.toSignificantDigits(digitCount, Decimal.ROUND_HALF_UP).toNumber();
+}
+
+function approximatePrecisely(termMagnitude: number, evaluatePrecisely: PreciseEvaluator): Approximation {
+  const estimate = evaluatePrecisely(MediumPrecisionDecimal);
+  const errorBound = termMagnitude * MEDIUM_PRECISION_RELATIVE_ERROR;
+  const isDecided =
+    estimate.abs().times(MAX_RELATIVE_ERROR).gte(errorBound) &&
+    roundDecimal(estimate.minus(errorBound)) === roundDecimal(estimate.plus(errorBound));
+  const value = isDecided ? estimate : evaluatePrecisely(HighPrecisionDecimal);
+  return { value: value.toNumber(), rounded: roundDecimal(value) };
+}
+
+/**
+ * Approximates the sum of two accurate doubles. `evaluatePrecisely` computes the same sum, and is called
+ * only if the terms cancel or the sum is within its error bound of a rounding boundary.
+ */
+export function approximateSum(
+  firstTerm: number,
+  secondTerm: number,
+  evaluatePrecisely: PreciseEvaluator,
+): Approximation {
+  const value = firstTerm + secondTerm;
+  const termMagnitude = Math.abs(firstTerm) + Math.abs(secondTerm);
+  const errorBound = termMagnitude * DOUBLE_RELATIVE_ERROR;
+  const rounded = roundDouble(value - errorBound);
+  const isDecided =
+    Math.abs(value) * MAX_RELATIVE_ERROR >= errorBound && rounded === roundDouble(value + errorBound);
+  return isDecided ? { value, rounded } : approximatePrecisely(termMagnitude, evaluatePrecisely);
+}
