@@ -43,8 +43,7 @@ export function createDisplayNumber(
   notation: Notation = 'fraction',
 ): DisplayNumber {
   const { value, rounded } = approximateSum(
-    exactValue.toNumber(),
-    0,
+    [exactValue.toNumber()],
     (PreciseDecimal) => new PreciseDecimal(exactValue.toDecimalString()),
   );
   const exact = buildAngle(exactValue, angleUnit, notation);

@@ -17,7 +17,7 @@ const POSITION_RULES: Record<OperandPosition, PositionRule> = {
     enclosedKinds: ['sum', 'product', 'fraction', 'scientific', 'power', 'degrees'],
     allowsLeadingMinus: false,
   },
-  inlineNumerator: { enclosedKinds: ['sum', 'fraction'], allowsLeadingMinus: true },
+  inlineNumerator: { enclosedKinds: ['sum', 'fraction'], allowsLeadingMinus: false },
   inlineDenominator: {
     enclosedKinds: ['sum', 'product', 'fraction', 'scientific'],
     allowsLeadingMinus: false,

@@ -20,6 +20,7 @@ export const SYMBOLS = {
   y: { kind: 'variable', name: 'y' },
   period: { kind: 'variable', name: 'T' },
   theta: { kind: 'variable', name: 'θ' },
+  phi: { kind: 'variable', name: 'φ' },
   alpha: { kind: 'variable', name: 'α' },
 } as const satisfies Record<string, Expression>;
 

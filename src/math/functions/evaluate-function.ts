@@ -19,7 +19,7 @@ export type Evaluation =
 function approximateValue({ fn, a, d, angleUnit }: TrigFunction, reduction: AngleReduction): DisplayNumber {
   const { numerator, denominator } = FUNCTION_TABLE[fn];
   const scaledValue = a.toNumber() * computeRatio(fn, reduction.sine, reduction.cosine);
-  const approximation = approximateSum(scaledValue, d.toNumber(), (PreciseDecimal) =>
+  const approximation = approximateSum([scaledValue, d.toNumber()], (PreciseDecimal) =>
     computePreciseSide(numerator, reduction, angleUnit, PreciseDecimal)
       .dividedBy(computePreciseSide(denominator, reduction, angleUnit, PreciseDecimal))
       .times(a.toDecimalString())
@@ -41,6 +41,17 @@ export function evaluateAtAngle(trigFunction: TrigFunction, reduction: AngleRedu
     return { kind: 'pole', isExact: false, reduction };
   }
   return { kind: 'decimal', value: approximateValue(trigFunction, reduction), reduction };
+}
+
+/** Like `evaluateAtAngle`, for an angle that is known not to be a pole. */
+export function computeValueAtAngle(trigFunction: TrigFunction, reduction: AngleReduction): DisplayNumber {
+  const evaluation = evaluateAtAngle(trigFunction, reduction);
+  if (evaluation.kind === 'pole') {
+    throw new RangeError(
+      `reduction must not be a pole of ${trigFunction.fn}, received ${reduction.reducedRadians} radians`,
+    );
+  }
+  return evaluation.value;
 }
 
 export function evaluateFunction(trigFunction: TrigFunction, x: PiPolynomial): Evaluation {

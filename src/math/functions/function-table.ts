@@ -20,6 +20,8 @@ export interface FunctionDefinition {
   reciprocalOf: 'sin' | 'cos' | 'tan' | null;
   /** The inverse that solves fn(θ) = v. For a reciprocal function its argument is 1/v. */
   inverse: 'arcsin' | 'arccos' | 'arctan';
+  /** fn(θ + 90°) = ±cofunction(θ). */
+  cofunction: FunctionName;
   periodDegrees: 180 | 360;
   parity: 'even' | 'odd';
   /** `bounded` is [−1, 1], `split` is (−∞, −1] ∪ [1, ∞), and `reals` is ℝ. */
@@ -44,6 +46,7 @@ export const FUNCTION_TABLE: Record<FunctionName, FunctionDefinition> = {
     denominator: 'radius',
     reciprocalOf: null,
     inverse: 'arcsin',
+    cofunction: 'cos',
     periodDegrees: 360,
     parity: 'odd',
     range: 'bounded',
@@ -57,6 +60,7 @@ export const FUNCTION_TABLE: Record<FunctionName, FunctionDefinition> = {
     denominator: 'radius',
     reciprocalOf: null,
     inverse: 'arccos',
+    cofunction: 'sin',
     periodDegrees: 360,
     parity: 'even',
     range: 'bounded',
@@ -70,6 +74,7 @@ export const FUNCTION_TABLE: Record<FunctionName, FunctionDefinition> = {
     denominator: 'cosine',
     reciprocalOf: null,
     inverse: 'arctan',
+    cofunction: 'cot',
     periodDegrees: 180,
     parity: 'odd',
     range: 'reals',
@@ -83,6 +88,7 @@ export const FUNCTION_TABLE: Record<FunctionName, FunctionDefinition> = {
     denominator: 'sine',
     reciprocalOf: 'sin',
     inverse: 'arcsin',
+    cofunction: 'sec',
     periodDegrees: 360,
     parity: 'odd',
     range: 'split',
@@ -96,6 +102,7 @@ export const FUNCTION_TABLE: Record<FunctionName, FunctionDefinition> = {
     denominator: 'cosine',
     reciprocalOf: 'cos',
     inverse: 'arccos',
+    cofunction: 'csc',
     periodDegrees: 360,
     parity: 'even',
     range: 'split',
@@ -109,6 +116,7 @@ export const FUNCTION_TABLE: Record<FunctionName, FunctionDefinition> = {
     denominator: 'sine',
     reciprocalOf: 'tan',
     inverse: 'arctan',
+    cofunction: 'tan',
     periodDegrees: 180,
     parity: 'odd',
     range: 'reals',
@@ -124,4 +132,9 @@ export function computeRatio(fn: FunctionName, sine: number, cosine: number): nu
   const { numerator, denominator } = FUNCTION_TABLE[fn];
   const sides = { sine, cosine, radius: 1 };
   return sides[numerator] / sides[denominator];
+}
+
+/** Returns the function whose zeros are the poles of `fn`, which must have poles. */
+export function getDenominatorFunction(fn: FunctionName): 'sin' | 'cos' {
+  return FUNCTION_TABLE[fn].denominator === 'sine' ? 'sin' : 'cos';
 }

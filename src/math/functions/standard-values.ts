@@ -10,8 +10,6 @@ import { approximateSum } from '../numbers/approximation';
 import { PiPolynomial } from '../numbers/pi-polynomial';
 import { computeRatio, type FunctionName } from './function-table';
 
-export const STANDARD_REFERENCE_DEGREES = [0, 30, 45, 60, 90] as const;
-
 /** The value coefficient·√radicand. */
 export interface StandardValue {
   coefficient: PiPolynomial;
@@ -77,8 +75,7 @@ export function transformStandardValue(
   const coefficient = a.multiply(value.coefficient);
   if (radicand === 1) return createDisplayNumber(coefficient.add(d));
   const approximation = approximateSum(
-    coefficient.toNumber() * Math.sqrt(radicand),
-    d.toNumber(),
+    [coefficient.toNumber() * Math.sqrt(radicand), d.toNumber()],
     (PreciseDecimal) =>
       PreciseDecimal.sqrt(radicand).times(coefficient.toDecimalString()).plus(d.toDecimalString()),
   );

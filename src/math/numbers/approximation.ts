@@ -44,20 +44,32 @@ function approximatePrecisely(termMagnitude: number, evaluatePrecisely: PreciseE
   return { value: value.toNumber(), rounded: roundDecimal(value) };
 }
 
+function addTerms(terms: number[]): { value: number; termMagnitude: number } {
+  let value = 0;
+  let termMagnitude = 0;
+  for (const term of terms) {
+    value += term;
+    termMagnitude += Math.abs(term);
+  }
+  return { value, termMagnitude };
+}
+
 /**
- * Approximates the sum of two accurate doubles. `evaluatePrecisely` computes the same sum, and is called
- * only if the terms cancel or the sum is within its error bound of a rounding boundary.
+ * Approximates a sum of accurate doubles. `evaluatePrecisely` computes the same sum, and is called only if
+ * the terms cancel or the sum is within its error bound of a rounding boundary.
  */
-export function approximateSum(
-  firstTerm: number,
-  secondTerm: number,
-  evaluatePrecisely: PreciseEvaluator,
-): Approximation {
-  const value = firstTerm + secondTerm;
-  const termMagnitude = Math.abs(firstTerm) + Math.abs(secondTerm);
+export function approximateSum(terms: number[], evaluatePrecisely: PreciseEvaluator): Approximation {
+  const { value, termMagnitude } = addTerms(terms);
   const errorBound = termMagnitude * DOUBLE_RELATIVE_ERROR;
   const rounded = roundDouble(value - errorBound);
   const isDecided =
     Math.abs(value) * MAX_RELATIVE_ERROR >= errorBound && rounded === roundDouble(value + errorBound);
   return isDecided ? { value, rounded } : approximatePrecisely(termMagnitude, evaluatePrecisely);
+}
+
+/** Returns the sign of a sum. The parameters are those of `approximateSum`. */
+export function computeSumSign(terms: number[], evaluatePrecisely: PreciseEvaluator): number {
+  const { value, termMagnitude } = addTerms(terms);
+  const isDecided = Math.abs(value) >= termMagnitude * DOUBLE_RELATIVE_ERROR;
+  return Math.sign(isDecided ? value : approximatePrecisely(termMagnitude, evaluatePrecisely).value);
 }

@@ -1,5 +1,6 @@
 import type { DisplayNumber } from '../expression/display-number';
 import type { Expression } from '../expression/expression';
+import type { Notation } from '../expression/number-builders';
 import type { Evaluation } from '../functions/evaluate-function';
 import type { TrigFunction } from '../functions/trig-function';
 import type { FieldName } from '../input/calculator-inputs';
@@ -100,6 +101,7 @@ export interface UsedValue {
 export interface PointResult {
   mode: 'x';
   x: PiPolynomial;
+  xNotation: Notation;
   displayX: DisplayNumber;
   /** Such as `f(−π/3)`. */
   call: Expression;

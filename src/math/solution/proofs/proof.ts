@@ -7,6 +7,7 @@ export type ProofReasonId =
   | 'substitute'
   | 'multiplyOut'
   | 'reorder'
+  | 'simplify'
   | 'factorOutMinus'
   | 'shiftIdentity'
   | 'evenFunction'

@@ -1,0 +1,41 @@
+import { buildCall, buildHighlight, buildSum } from '../../expression/builders';
+import { getPrimaryForm } from '../../expression/display-number';
+import { buildAngle } from '../../expression/number-builders';
+import { SYMBOLS } from '../../expression/symbols';
+import { buildArgument, buildOutputAtAngle, F_OF_X } from '../../functions/function-expression';
+import { getBasePeriod } from '../../functions/trig-function';
+import { PiPolynomial } from '../../numbers/pi-polynomial';
+import type { SolutionContext } from '../solution-context';
+import type { Proof, ProofLine } from './proof';
+
+/** Proves f(x + T) = f(x). */
+export function provePeriodicity({ trigFunction, printed, argument, quantities }: SolutionContext): Proof {
+  const { fn, b, angleUnit } = trigFunction;
+  const period = getPrimaryForm(quantities.period);
+  const basePeriod = getBasePeriod(trigFunction);
+  const shiftedX = buildSum(SYMBOLS.x, period);
+
+  const lines: ProofLine[] = [
+    {
+      expression: buildOutputAtAngle(printed, buildArgument(printed, shiftedX)),
+      reasonId: 'substitute',
+      textValues: { formula: buildSum(SYMBOLS.x, SYMBOLS.period) },
+    },
+  ];
+  if (argument.kind !== 'variable') {
+    const angleChange = buildAngle(basePeriod.scale(b.getSign()), angleUnit);
+    lines.push({
+      expression: buildOutputAtAngle(printed, buildSum(argument, angleChange)),
+      reasonId: b.equals(PiPolynomial.ONE) ? 'reorder' : 'multiplyOut',
+    });
+  }
+  lines.push(
+    {
+      expression: buildOutputAtAngle(printed, argument),
+      reasonId: 'basePeriod',
+      textValues: { fn, formula: buildAngle(basePeriod, angleUnit) },
+    },
+    { expression: buildHighlight(F_OF_X), reasonId: 'proved' },
+  );
+  return { claimId: 'periodic', textValues: { formula: period }, left: buildCall('f', shiftedX), lines };
+}

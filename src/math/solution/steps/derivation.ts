@@ -1,0 +1,55 @@
+import { buildHighlight, buildRelationChain } from '../../expression/builders';
+import { type DisplayNumber, listValueLinks } from '../../expression/display-number';
+import type { Expression, RelationLink } from '../../expression/expression';
+import { formatPlainText } from '../../expression/format-plain-text';
+
+export function isPrintedAlike(left: Expression, right: Expression): boolean {
+  return formatPlainText(left) === formatPlainText(right);
+}
+
+/** Highlights the operand of the first link, which is the result; later links restate it. */
+export function highlightFirstLink(links: RelationLink[]): RelationLink[] {
+  return links.map((link, index) =>
+    index === 0 ? { operator: link.operator, operand: buildHighlight(link.operand) } : link,
+  );
+}
+
+/** Builds `left = substitution` followed by `resultLinks`. A substitution that repeats a result is omitted. */
+export function buildDerivation(
+  left: Expression,
+  substitution: Expression | null,
+  resultLinks: RelationLink[],
+): Expression {
+  const links = highlightFirstLink(resultLinks);
+  if (!substitution) return buildRelationChain(left, links);
+  const substitutionText = formatPlainText(substitution);
+  const isRepeated = resultLinks.some((link) => formatPlainText(link.operand) === substitutionText);
+  return buildRelationChain(left, isRepeated ? links : [{ operator: '=', operand: substitution }, ...links]);
+}
+
+/** Builds `left = substitution = exact ≈ decimal`. */
+export function buildValueDerivation(
+  left: Expression,
+  substitution: Expression | null,
+  result: DisplayNumber,
+): Expression {
+  return buildDerivation(left, substitution, listValueLinks(result));
+}
+
+/** Builds `left = substitution = result`. */
+export function buildExactDerivation(
+  left: Expression,
+  substitution: Expression | null,
+  result: Expression,
+): Expression {
+  return buildDerivation(left, substitution, [{ operator: '=', operand: result }]);
+}
+
+/** Builds a derivation of an intermediate result, which has a decimal only if it has no exact form. */
+export function buildIntermediateDerivation(
+  left: Expression,
+  substitution: Expression | null,
+  result: DisplayNumber,
+): Expression {
+  return buildDerivation(left, substitution, listValueLinks(result).slice(0, 1));
+}

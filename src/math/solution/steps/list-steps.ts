@@ -1,0 +1,44 @@
+import type { Solution } from '../solution';
+import type { SolutionContext } from '../solution-context';
+import { createDomainStep, createPoleFamilyStep } from './domain-steps';
+import { createExtremumStep } from './extremum-step';
+import { createIntervalStep, listSelectionSteps } from './interval-steps';
+import {
+  createAmplitudeStep,
+  createKeyPointStep,
+  createMidlineStep,
+  createPeriodStep,
+  createPhaseShiftStep,
+} from './parameter-steps';
+import { createRangeStep } from './range-step';
+import type { Step } from './step';
+import { listValueSteps } from './value-steps';
+import { listZeroSteps } from './zero-steps';
+
+function listQuantitySteps(context: SolutionContext): (Step | null)[] {
+  return [
+    createPeriodStep(context),
+    createAmplitudeStep(context),
+    createMidlineStep(context),
+    createPhaseShiftStep(context),
+    createDomainStep(context),
+    createRangeStep(context),
+    ...listZeroSteps(context),
+    createExtremumStep(context, 'maximum'),
+    createExtremumStep(context, 'minimum'),
+    createPoleFamilyStep(context),
+  ];
+}
+
+/** Lists the steps that derive `result`, the quantities and the key points. */
+export function listSteps(context: SolutionContext, result: Solution['result']): Step[] {
+  const steps =
+    result.mode === 'x'
+      ? [...listValueSteps(context, result), ...listQuantitySteps(context)]
+      : [
+          ...listQuantitySteps(context),
+          createIntervalStep(context, result),
+          ...listSelectionSteps(context, result),
+        ];
+  return [...steps, createKeyPointStep(context)].filter((step) => step !== null);
+}
