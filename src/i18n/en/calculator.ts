@@ -1,0 +1,3 @@
+export const calculator = {
+  title: 'Calculator',
+} as const;

@@ -1,0 +1,16 @@
+export const common = {
+  appName: 'Trig Calculator',
+  openMenu: 'Open menu',
+  back: 'Back',
+  retry: 'Retry',
+  tryAgain: 'Try again',
+  undefinedAtPole: 'undefined (pole)',
+  functionNames: {
+    sin: 'sine',
+    cos: 'cosine',
+    tan: 'tangent',
+    csc: 'cosecant',
+    sec: 'secant',
+    cot: 'cotangent',
+  },
+} as const;

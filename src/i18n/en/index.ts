@@ -1,0 +1,2 @@
+export { calculator } from './calculator';
+export { common } from './common';

@@ -1,0 +1,17 @@
+const failOnConsole = require('jest-fail-on-console');
+require('react-native-gesture-handler/jestSetup');
+
+// A warning or an error fails the test. react-native-drawer-layout causes the one exception on import.
+failOnConsole({ silenceMessage: (message) => message.startsWith('InteractionManager has been deprecated') });
+
+// WatermelonDB's Node dispatcher runs the production SQLite adapter on better-sqlite3.
+jest.mock('@nozbe/watermelondb/adapters/sqlite/makeDispatcher', () =>
+  jest.requireActual('@nozbe/watermelondb/adapters/sqlite/makeDispatcher/index.js'),
+);
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// The TypeScript source lets the worklets Babel plugin process the gesture callbacks.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
