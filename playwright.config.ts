@@ -46,6 +46,7 @@ export default defineConfig<DeviceOptions>({
       },
   projects: [
     { name: 'e2e', testDir: 'test/e2e', testMatch: '*.e2e.ts' },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', workers: 1 },
     ...COLOR_SCHEMES.map((colorScheme) => createScreenshotProject('phone', colorScheme)),
     createScreenshotProject('small-phone', 'light'),
     createScreenshotProject('landscape', 'light'),

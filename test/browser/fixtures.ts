@@ -2,7 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { DEVICES, type DeviceOptions } from './devices';
 
-/** Playwright's `test` on an emulated device with safe areas. An uncaught page error fails the test. */
+/** Playwright's `test` on an emulated device with safe areas. An uncaught error fails the test. */
 export const test = baseTest.extend<DeviceOptions>({
   deviceName: ['phone', { option: true }],
   viewport: async ({ deviceName }, provideFixture) => {
