@@ -1,0 +1,41 @@
+import type { TFunction } from 'i18next';
+
+import { formatPlainText } from '@/math/expression/format-plain-text';
+import type { Quadrant } from '@/math/functions/angle-reduction';
+import type { Proof, ProofLine } from '@/math/solution/proofs/proof';
+import type { Step } from '@/math/solution/steps/step';
+import type { TextValues } from '@/math/solution/text-values';
+
+export const QUADRANT_NUMERALS: Record<Quadrant, string> = { 1: 'I', 2: 'II', 3: 'III', 4: 'IV' };
+
+type InterpolationValues = Record<keyof TextValues | 'capitalizedFn', string>;
+
+function formatTextValues(t: TFunction, { fn, quadrant, formula }: TextValues = {}): InterpolationValues {
+  const functionName = fn ? t(`common.functionNames.${fn}`) : '';
+  return {
+    fn: functionName,
+    capitalizedFn: functionName.charAt(0).toUpperCase() + functionName.slice(1),
+    quadrant: quadrant ? QUADRANT_NUMERALS[quadrant] : '',
+    formula: formula ? formatPlainText(formula) : '',
+  };
+}
+
+export function describeStep(t: TFunction, step: Step): { title: string; explanation: string } {
+  const values = formatTextValues(t, step.textValues);
+  const notes = (step.noteIds ?? []).map((noteId) => t(`steps.notes.${noteId}`));
+  return {
+    title: t(`steps.rules.${step.ruleId}.title`, values),
+    explanation: [t(`steps.rules.${step.ruleId}.explanation`, values), ...notes].join(' '),
+  };
+}
+
+export function describeProof(t: TFunction, proof: Proof): { title: string; claim: string } {
+  return {
+    title: t(`proofs.claims.${proof.claimId}.title`),
+    claim: t(`proofs.claims.${proof.claimId}.claim`, formatTextValues(t, proof.textValues)),
+  };
+}
+
+export function describeProofReason(t: TFunction, line: ProofLine): string {
+  return t(`proofs.reasons.${line.reasonId}`, formatTextValues(t, line.textValues));
+}
