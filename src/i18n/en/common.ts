@@ -5,6 +5,7 @@ export const common = {
   retry: 'Retry',
   tryAgain: 'Try again',
   undefinedAtPole: 'undefined (pole)',
+  scrollFormula: 'Swipe for more',
   functionNames: {
     sin: 'sine',
     cos: 'cosine',

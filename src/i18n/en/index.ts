@@ -1,4 +1,5 @@
 export { calculator } from './calculator';
 export { common } from './common';
 export { proofs } from './proofs';
+export { spokenMath } from './spoken-math';
 export { steps } from './steps';

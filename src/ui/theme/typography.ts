@@ -23,3 +23,15 @@ export const TEXT_VARIANTS = {
 } as const;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Font sizes of typeset math. The math font has a smaller x-height than the interface font. */
+export const FORMULA_SIZES = {
+  caption: 15,
+  small: 16,
+  body: 19,
+  medium: 21,
+  large: 27,
+  display: 36,
+} as const;
+
+export type FormulaSize = keyof typeof FORMULA_SIZES;
