@@ -2,12 +2,14 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement } from 'react';
 
+import { useLastInputsPersistence } from '@/state/use-last-inputs-persistence';
 import { NavigationThemeProvider } from '@/ui/theme/navigation-theme-provider';
 
 /** Keeps the Calculator below a screen that a deep link opens, so that going back always has a target. */
 export const unstable_settings = { anchor: '(drawer)' };
 
 export default function RootLayout(): ReactElement {
+  useLastInputsPersistence();
   return (
     <NavigationThemeProvider>
       <StatusBar style="auto" />

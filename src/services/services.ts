@@ -1,3 +1,5 @@
+import { type AppStorage } from '@/storage/app-storage';
+
 /** Values that the app's owner supplies at build time. */
 export interface AppConfig {
   communityUrl: string;
@@ -16,6 +18,7 @@ export interface ConfirmDialogOptions {
 /** Everything that cannot run in all environments. Each entry point constructs its own implementation. */
 export interface Services {
   config: AppConfig;
+  storage: AppStorage;
   /** Opens the system share sheet. Rejects when it cannot be opened. */
   shareText: (text: string) => Promise<void>;
   /** Resolves to true only when the user confirms. */

@@ -8,6 +8,7 @@ failOnConsole({ silenceMessage: (message) => message.startsWith('InteractionMana
 jest.mock('@nozbe/watermelondb/adapters/sqlite/makeDispatcher', () =>
   jest.requireActual('@nozbe/watermelondb/adapters/sqlite/makeDispatcher/index.js'),
 );
+require('@nozbe/watermelondb/utils/common/logger').default.silence();
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 

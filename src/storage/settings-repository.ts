@@ -1,0 +1,80 @@
+import { type DirtyRaw } from '@nozbe/watermelondb';
+
+import { type CalculatorInputs, EMPTY_INPUTS } from '@/math/input/calculator-inputs';
+import { decodeInputs } from '@/math/input/decode-inputs';
+
+import { type GetDatabase } from './database';
+import { HISTORY_SORTS, type HistorySort } from './history-sort';
+import { SETTINGS_TABLE } from './schema';
+
+export interface Settings {
+  adsRemoved: boolean;
+  historySort: HistorySort;
+  lastInputs: CalculatorInputs;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  adsRemoved: false,
+  historySort: 'newest',
+  lastInputs: EMPTY_INPUTS,
+};
+
+/** Every method rejects when the database cannot be opened or the statement fails. */
+export interface SettingsRepository {
+  /** A setting that is absent or unreadable has its value from `DEFAULT_SETTINGS`. */
+  readSettings: () => Promise<Settings>;
+  /** Writes the settings in `changes` and leaves the others, also when calls overlap. */
+  updateSettings: (changes: Partial<Settings>) => Promise<void>;
+}
+
+function parseLastInputs(json: string | null): CalculatorInputs | null {
+  try {
+    return json === null ? null : decodeInputs(JSON.parse(json));
+  } catch {
+    return null;
+  }
+}
+
+function decodeSettingsRow(row: DirtyRaw): Settings {
+  return {
+    adsRemoved: Boolean(row.ads_removed),
+    historySort: HISTORY_SORTS.find((sort) => sort === row.history_sort) ?? DEFAULT_SETTINGS.historySort,
+    lastInputs: parseLastInputs(row.last_inputs) ?? DEFAULT_SETTINGS.lastInputs,
+  };
+}
+
+function encodeChangedColumns({ adsRemoved, historySort, lastInputs }: Partial<Settings>): DirtyRaw {
+  const columns: DirtyRaw = {};
+  if (adsRemoved !== undefined) columns.ads_removed = adsRemoved;
+  if (historySort !== undefined) columns.history_sort = historySort;
+  if (lastInputs !== undefined) columns.last_inputs = JSON.stringify(lastInputs);
+  return columns;
+}
+
+/** The settings table has one row, which the first update creates. */
+export function createSettingsRepository(getDatabase: GetDatabase): SettingsRepository {
+  return {
+    async readSettings() {
+      const database = await getDatabase();
+      const [row] = await database.get(SETTINGS_TABLE).query().unsafeFetchRaw();
+      return row ? decodeSettingsRow(row) : DEFAULT_SETTINGS;
+    },
+
+    async updateSettings(changes) {
+      const database = await getDatabase();
+      const collection = database.get(SETTINGS_TABLE);
+      const columns = encodeChangedColumns(changes);
+      // Writers run one at a time, so no other update can come between this read and its write.
+      await database.write(async () => {
+        const [record] = await collection.query().fetch();
+        if (!record) {
+          await database.batch(collection.prepareCreateFromDirtyRaw(columns));
+          return;
+        }
+        await record.update(() => {
+          for (const [column, value] of Object.entries(columns)) record._setRaw(column, value);
+        });
+      });
+    },
+  };
+}
