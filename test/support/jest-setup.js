@@ -16,3 +16,13 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+
+jest.mock('expo-network', () => require('../fakes/fake-network'));
+
+beforeEach(() => {
+  const { ONLINE_STATE, setNetworkState } = require('../fakes/fake-network');
+  setNetworkState(ONLINE_STATE);
+});
+
+// react-native-video's JavaScript runs unchanged; only its native module is replaced.
+require('react-native').NativeModules.VideoManager = { setFullScreenCmd: jest.fn() };

@@ -3,3 +3,4 @@ export { common } from './common';
 export { proofs } from './proofs';
 export { spokenMath } from './spoken-math';
 export { steps } from './steps';
+export { tutorials } from './tutorials';

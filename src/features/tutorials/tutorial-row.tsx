@@ -1,0 +1,45 @@
+import Play from 'lucide-react-native/icons/play';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/ui/app-text';
+import { createStylesHook } from '@/ui/theme/create-styles-hook';
+import { RADIUS, SPACING } from '@/ui/theme/metrics';
+import { useColors } from '@/ui/theme/theme-context';
+import { Touchable } from '@/ui/touchable';
+
+import { formatDuration } from './format-duration';
+import { type Tutorial } from './tutorial-catalog';
+
+interface TutorialRowProps {
+  tutorial: Tutorial;
+  onPress: () => void;
+}
+
+export function TutorialRow({ tutorial, onPress }: TutorialRowProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const styles = useStyles();
+  const { title, durationSec } = tutorial;
+
+  return (
+    <Touchable label={t('tutorials.rowLabel', { title, durationSec })} onPress={onPress} style={styles.row}>
+      <View style={styles.text}>
+        <AppText variant="subheading">{title}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {formatDuration(durationSec)}
+        </AppText>
+      </View>
+      <View style={styles.playBadge}>
+        <Play size={14} color={colors.accent} fill={colors.accent} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  text: { flex: 1 },
+  playBadge: { padding: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: colors.accentTint },
+}));
