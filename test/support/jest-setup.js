@@ -26,3 +26,11 @@ beforeEach(() => {
 
 // react-native-video's JavaScript runs unchanged; only its native module is replaced.
 require('react-native').NativeModules.VideoManager = { setFullScreenCmd: jest.fn() };
+
+// Jest has no layout engine, and FlashList mounts every row when they measure 0.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 73 }),
+}));

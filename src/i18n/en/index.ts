@@ -1,5 +1,6 @@
 export { calculator } from './calculator';
 export { common } from './common';
+export { history } from './history';
 export { proofs } from './proofs';
 export { spokenMath } from './spoken-math';
 export { steps } from './steps';

@@ -1,0 +1,125 @@
+import { type TFunction } from 'i18next';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type PressableProps, View } from 'react-native';
+
+import { formatSpokenText } from '@/i18n/format-spoken-text';
+import { type Calculation } from '@/storage/calculation-row';
+import { AppText } from '@/ui/app-text';
+import { InlineFormula } from '@/ui/formula/inline-formula';
+import { FunctionGlyph } from '@/ui/function-glyph';
+import { createStylesHook } from '@/ui/theme/create-styles-hook';
+import { RADIUS, SPACING } from '@/ui/theme/metrics';
+import { Touchable } from '@/ui/touchable';
+
+import { type EntrySummary, type ResultSummary } from './entry-summary';
+import { useRowStyles } from './row-styles';
+import { type TimestampFormatter } from './timestamp-formatter';
+
+/** Formulas wrap, because an ellipsis would cut a number short. */
+const UNLIMITED_LINES = 0;
+
+const RESULT_TEXT_PROPS = { size: 'caption', color: 'textMuted', numberOfLines: UNLIMITED_LINES } as const;
+
+function formatSpokenResult(t: TFunction, result: ResultSummary): string {
+  switch (result.kind) {
+    case 'value':
+      return formatSpokenText(t, result.equation);
+    case 'pole':
+      return `${formatSpokenText(t, result.call)}: ${t('common.undefinedAtPole')}`;
+    case 'period':
+      return `${formatSpokenText(t, result.stepEquation)}: ${formatSpokenText(t, result.interval)}`;
+  }
+}
+
+function ResultText({ result }: { result: ResultSummary }): ReactElement {
+  const { t } = useTranslation();
+  switch (result.kind) {
+    case 'value':
+      return <InlineFormula expression={result.equation} {...RESULT_TEXT_PROPS} />;
+    case 'pole':
+      return (
+        <>
+          <InlineFormula expression={result.call} {...RESULT_TEXT_PROPS} />
+          <AppText variant="caption" color="textMuted">
+            {t('common.undefinedAtPole')}
+          </AppText>
+        </>
+      );
+    case 'period':
+      return (
+        <>
+          <AppText variant="caption" color="textMuted">
+            <InlineFormula expression={result.stepEquation} {...RESULT_TEXT_PROPS} />:
+          </AppText>
+          <InlineFormula expression={result.interval} {...RESULT_TEXT_PROPS} />
+        </>
+      );
+  }
+}
+
+interface CalculationRowProps extends Omit<PressableProps, 'style'> {
+  calculation: Calculation;
+  summary: EntrySummary;
+  formatTimestamp: TimestampFormatter;
+}
+
+export function CalculationRow({
+  calculation: { inputs, createdAt },
+  summary,
+  formatTimestamp,
+  ...pressableProps
+}: CalculationRowProps): ReactElement {
+  const { t } = useTranslation();
+  const rowStyles = useRowStyles();
+  const styles = useStyles();
+  const { date, time } = formatTimestamp(createdAt);
+  const label = t('history.entryLabel', {
+    formula: formatSpokenText(t, summary.formula),
+    result: formatSpokenResult(t, summary.result),
+    date,
+    time,
+  });
+
+  return (
+    <Touchable
+      {...pressableProps}
+      label={label}
+      accessibilityHint={t('history.entryHint')}
+      style={rowStyles.row}
+    >
+      <View style={rowStyles.tile}>
+        <FunctionGlyph fn={inputs.fn} size={26} />
+      </View>
+      <View style={rowStyles.textColumn}>
+        <View style={styles.line}>
+          <InlineFormula expression={summary.formula} size="body" numberOfLines={UNLIMITED_LINES} />
+          {inputs.angleUnit === 'degrees' && (
+            <View style={styles.unitChip}>
+              <AppText variant="captionMedium" color="accent">
+                {t('history.degrees')}
+              </AppText>
+            </View>
+          )}
+        </View>
+        <View style={styles.line}>
+          <ResultText result={summary.result} />
+        </View>
+      </View>
+      <AppText variant="captionMedium" color="textMuted" style={styles.timestamp}>
+        {`${date}\n${time}`}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  unitChip: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 1,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accentTint,
+  },
+  timestamp: { maxWidth: '30%', textAlign: 'right' },
+}));

@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+
+export type TimestampFormatter = (timestamp: number) => { date: string; time: string };
+
+/**
+ * Returns a formatter for the device's locale and time zone. It omits the year of `now`, and gives the day of
+ * `now` as `todayLabel`.
+ */
+export function createTimestampFormatter(now: Date, todayLabel: string): TimestampFormatter {
+  const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+  const dayFormat = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
+  const fullDateFormat = new Intl.DateTimeFormat(undefined, {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+  });
+
+  function formatDate(date: Date): string {
+    if (date.toDateString() === now.toDateString()) return todayLabel;
+    return date.getFullYear() === now.getFullYear() ? dayFormat.format(date) : fullDateFormat.format(date);
+  }
+
+  return (timestamp) => ({ date: formatDate(new Date(timestamp)), time: timeFormat.format(timestamp) });
+}
+
+/** Renews the formatter when the app returns to the foreground, where the day or the time zone can differ. */
+export function useTimestampFormatter(): TimestampFormatter {
+  const { t } = useTranslation();
+  const todayLabel = t('history.today');
+  const [formatter, setFormatter] = useState(() => createTimestampFormatter(new Date(), todayLabel));
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') setFormatter(() => createTimestampFormatter(new Date(), todayLabel));
+    });
+    return () => subscription.remove();
+  }, [todayLabel]);
+
+  return formatter;
+}
