@@ -10,11 +10,10 @@ import { layoutFormula } from './layout-expression';
 import { OverflowScrollView } from './overflow-scroll-view';
 import { RowView } from './row-view';
 import { type ColorName } from '../theme/colors';
-import { SPACING } from '../theme/metrics';
 import { useColors } from '../theme/theme-context';
 import { FORMULA_SIZES, type FormulaSize } from '../theme/typography';
-import { useColumnWidth } from '../use-column-width';
-import { type Row } from './boxes';
+import { useCardContentWidth } from '../use-column-width';
+import { measureExtent, type Row } from './boxes';
 import { AXIS_HEIGHT } from './font-metrics';
 
 const MIN_FONT_SIZE = 12;
@@ -29,7 +28,7 @@ interface FormulaProps {
   color?: ColorName;
   /** Color of `highlight` nodes. */
   highlightColor?: ColorName;
-  /** Available width in points. The default is the content width of a card with `SPACING.lg` padding. */
+  /** Available width in points. The default is `useCardContentWidth()`. */
   maxWidth?: number;
   /** Shrinks instead of breaking into lines. */
   isSingleLine?: boolean;
@@ -46,6 +45,11 @@ function getLinePadding(line: Row, fontSize: number): { paddingTop: number; padd
   };
 }
 
+/** Returns the width in points of a `Formula` on one line, at a font scale of 1. */
+export function estimateFormulaWidth({ expression, leadingOperator, size = 'body' }: FormulaProps): number {
+  return Math.ceil(measureExtent(layoutFormula(expression, leadingOperator)).width * FORMULA_SIZES[size]);
+}
+
 /** Typesets `expression` with stacked fractions. A screen reader reads it as one element, in words. */
 export const Formula = memo(function Formula({
   expression,
@@ -59,9 +63,9 @@ export const Formula = memo(function Formula({
   const { t } = useTranslation();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
-  const columnWidth = useColumnWidth();
+  const cardContentWidth = useCardContentWidth();
 
-  const availableWidth = maxWidth ?? columnWidth - 2 * SPACING.lg;
+  const availableWidth = maxWidth ?? cardContentWidth;
   const { fontSize, lines, indent, isOverflowing } = fitFormula(layoutFormula(expression, leadingOperator), {
     fontSize: FORMULA_SIZES[size] * fontScale,
     minFontSize: MIN_FONT_SIZE * fontScale,
