@@ -12,6 +12,12 @@ require('@nozbe/watermelondb/utils/common/logger').default.silence();
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
+// expo-router's testing library installs this mock, which lacks `useReducedMotion`.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: jest.fn(() => false),
+}));
+
 // The TypeScript source lets the worklets Babel plugin process the gesture callbacks.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),

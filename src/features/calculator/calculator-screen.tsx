@@ -1,14 +1,44 @@
-import { type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAtomValue } from 'jotai';
+import { type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/ui/screen';
-import { ScreenHeader } from '@/ui/screen-header';
+import { AccentProvider } from '@/ui/theme/theme-context';
 
-export function CalculatorScreen(): ReactElement {
-  const { t } = useTranslation();
+import { CalculateButton } from './calculate-button';
+import { COMPONENT_BY_ARRANGEMENT } from './calculator-arrangements';
+import { functionNameAtom, isKeypadOpenAtom } from './editing/field-atoms';
+import { useKeypadDismissal } from './keypad/use-keypad-dismissal';
+import { MAX_CALCULATOR_WIDTH, useCalculatorLayout } from './use-calculator-layout';
+
+interface CalculatorScreenProps {
+  /** Shown at the bottom edge while the keypad is closed. It applies the bottom inset. */
+  adBanner?: ReactNode;
+}
+
+export function CalculatorScreen({ adBanner }: CalculatorScreenProps): ReactElement {
+  const fn = useAtomValue(functionNameAtom);
+  const isKeypadOpen = useAtomValue(isKeypadOpenAtom);
+  const ArrangedContent = COMPONENT_BY_ARRANGEMENT[useCalculatorLayout().arrangement];
+  useKeypadDismissal();
+
   return (
-    <Screen>
-      <ScreenHeader title={t('calculator.title')} leadingButton="menu" />
-    </Screen>
+    <AccentProvider fn={fn}>
+      <Screen>
+        <View style={styles.body}>
+          <ArrangedContent isKeypadOpen={isKeypadOpen} />
+          {!isKeypadOpen && <CalculateButton />}
+          {/* The banner stays mounted, because each mount requests a new ad. */}
+          <View aria-hidden={isKeypadOpen} style={isKeypadOpen && styles.collapsed}>
+            {adBanner}
+          </View>
+        </View>
+      </Screen>
+    </AccentProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flex: 1, width: '100%', maxWidth: MAX_CALCULATOR_WIDTH, alignSelf: 'center', overflow: 'hidden' },
+  collapsed: { height: 0, overflow: 'hidden' },
+});

@@ -15,6 +15,8 @@ const LIGHT_BASE_COLORS = {
   axis: '#9A9FB4',
   text: '#14172B',
   textMuted: '#5B6078',
+  /** The default value in an empty field. */
+  placeholder: '#70758C',
   onAccent: '#FFFFFF',
   error: '#C81E2B',
   errorTint: '#FDEEEF',
@@ -36,6 +38,7 @@ const DARK_BASE_COLORS: BaseColors = {
   axis: '#5D627D',
   text: '#F1F2F9',
   textMuted: '#A0A5BF',
+  placeholder: '#80859F',
   onAccent: '#0D0F1A',
   error: '#FF8189',
   errorTint: '#3A1A21',

@@ -20,6 +20,10 @@ export const TEXT_VARIANTS = {
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
   captionMedium: { fontFamily: FONT_FAMILIES.medium, fontSize: 12, lineHeight: 16 },
   key: { fontFamily: FONT_FAMILIES.medium, fontSize: 24, lineHeight: 30 },
+  mathKey: { fontFamily: FONT_FAMILIES.math, fontSize: 28, lineHeight: 32 },
+  // No line height: on iOS it moves the text of a single-line input off center.
+  fieldValue: { fontFamily: FONT_FAMILIES.math, fontSize: 24 },
+  fieldValueSmall: { fontFamily: FONT_FAMILIES.math, fontSize: 16 },
 } as const;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

@@ -1,0 +1,75 @@
+import { useAtomValue } from 'jotai';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useEffect,
+  useRef,
+} from 'react';
+import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { SPACING } from '@/ui/theme/metrics';
+
+import { scrollTargetFieldAtom, visibleErrorsAtom } from '../editing/field-atoms';
+
+const TARGET_MARGIN = SPACING.sm;
+
+/** The field named by `scrollTargetFieldAtom` attaches this ref to its outermost view. */
+export const ScrollTargetContext = createContext<Ref<View>>(null);
+
+interface FormScrollViewProps {
+  /** Height in points by which the scroll view extends under the view above it. */
+  topOverlap: number;
+  contentStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Scrolls by the shortest distance that keeps the active or first invalid field and its error in view. */
+export function FormScrollView({ topOverlap, contentStyle, children }: FormScrollViewProps): ReactElement {
+  const targetField = useAtomValue(scrollTargetFieldAtom);
+  const visibleErrors = useAtomValue(visibleErrorsAtom);
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const targetRef = useRef<View>(null);
+  const scrollOffsetRef = useRef(0);
+  const viewportHeightRef = useRef(0);
+
+  const scrollToTarget = useCallback(() => {
+    if (contentRef.current === null) return;
+    targetRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const minOffset = top + height + TARGET_MARGIN - viewportHeightRef.current;
+      const maxOffset = top - TARGET_MARGIN - topOverlap;
+      const offset = Math.min(Math.max(scrollOffsetRef.current, minOffset), maxOffset);
+      scrollViewRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
+    });
+  }, [topOverlap, isMotionReduced]);
+
+  useEffect(scrollToTarget, [scrollToTarget, targetField, visibleErrors]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="always"
+      bounces={false}
+      overScrollMode="never"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        scrollOffsetRef.current = nativeEvent.contentOffset.y;
+      }}
+      onLayout={({ nativeEvent }) => {
+        viewportHeightRef.current = nativeEvent.layout.height;
+        scrollToTarget();
+      }}
+      onContentSizeChange={scrollToTarget}
+      style={{ marginTop: -topOverlap }}
+    >
+      <View ref={contentRef} style={contentStyle}>
+        <ScrollTargetContext value={targetRef}>{children}</ScrollTargetContext>
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,53 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/ui/theme/metrics';
+
+/** Fits the form of the narrowest phone beside a keypad with 44-point keys. */
+const MIN_TWO_PANE_WIDTH = 568;
+const MIN_TABLET_HEIGHT = 700;
+const MIN_TALL_WINDOW_HEIGHT = 760;
+const KEYPAD_PANE_WIDTH_RATIO = 0.43;
+
+export const MAX_CALCULATOR_WIDTH = 1024;
+
+/**
+ * - `portrait`: one column, with the keypad below it.
+ * - `landscape`: the form beside a pane with the curve and the keypad.
+ * - `tablet`: the preview at full width, above the form and the keypad.
+ */
+export type Arrangement = 'portrait' | 'landscape' | 'tablet';
+
+/** Sizes are in points. */
+interface CalculatorLayout {
+  arrangement: Arrangement;
+  formulaCardWidth: number;
+  /** Applies to the arrangements with two panes. */
+  keypadPaneWidth: number;
+  /** Applies to `portrait`; otherwise the curve fills its pane. */
+  curveHeight: number;
+  keyRowHeight: number;
+}
+
+function selectArrangement(width: number, height: number): Arrangement {
+  if (width < MIN_TWO_PANE_WIDTH) return 'portrait';
+  return height < MIN_TABLET_HEIGHT ? 'landscape' : 'tablet';
+}
+
+export function useCalculatorLayout(): CalculatorLayout {
+  const { width: windowWidth, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const width = Math.min(windowWidth - insets.left - insets.right, MAX_CALCULATOR_WIDTH);
+  const arrangement = selectArrangement(width, height);
+  const keypadPaneWidth = Math.round(width * KEYPAD_PANE_WIDTH_RATIO);
+  const formulaPaneWidth = arrangement === 'landscape' ? width - keypadPaneWidth : width;
+  const isTall = height >= MIN_TALL_WINDOW_HEIGHT;
+
+  return {
+    arrangement,
+    formulaCardWidth: formulaPaneWidth - 2 * SPACING.lg,
+    keypadPaneWidth,
+    curveHeight: isTall ? 152 : 112,
+    keyRowHeight: isTall ? 56 : 48,
+  };
+}
