@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type Solution } from '@/math/solution/solution';
-import { ResultGraph } from '@/ui/graph/result-graph';
 import { ScreenScrollView } from '@/ui/screen';
 import { SectionHeading } from '@/ui/section-heading';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme/metrics';
-import { UnitCircle } from '@/ui/unit-circle/unit-circle';
 import { PaneWidthContext, useSafeAreaWidth } from '@/ui/use-column-width';
 
 import { ActionButtons } from './action-buttons';
@@ -52,7 +50,6 @@ export function SolutionLayout({
           <SummaryCard solution={solution} />
           <NotablePointsCard solution={solution} />
         </>
-        <ResultGraph solution={solution} onExplore={onExplore} />
       </IncrementalMount>
     ),
   };
@@ -92,7 +89,6 @@ export function SolutionLayout({
     content: (
       <>
         <SectionHeading title={t('result.headings.circle')} />
-        <UnitCircle solution={solution} />
         <ActionButtons onEdit={onEdit} onShare={onShare} />
       </>
     ),
