@@ -1,8 +1,10 @@
 export { calculator } from './calculator';
 export { common } from './common';
+export { graph } from './graph';
 export { history } from './history';
 export { proofs } from './proofs';
 export { result } from './result';
 export { spokenMath } from './spoken-math';
 export { steps } from './steps';
 export { tutorials } from './tutorials';
+export { unitCircle } from './unit-circle';

@@ -39,3 +39,6 @@ export const FORMULA_SIZES = {
 } as const;
 
 export type FormulaSize = keyof typeof FORMULA_SIZES;
+
+/** Font sizes of the labels in a plot, which are set in the math font. */
+export const PLOT_LABEL_SIZES = { graph: 14, circle: 15 } as const;

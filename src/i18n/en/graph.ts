@@ -1,0 +1,25 @@
+export const graph = {
+  explore: 'Explore',
+  originNote: 'The {{axis}}-axis shows distances from {{symbol}} = {{value}}.',
+  legend: {
+    point: 'Your point',
+    above: 'Your point, far above',
+    below: 'Your point, far below',
+    period: 'Period n',
+    zeros: 'Zeros',
+    extrema: 'Max, min',
+    poles: 'Poles',
+    midline: 'Midline',
+    reciprocal: 'Matching {{fn}}',
+  },
+  description: {
+    function: 'Graph of {{equation}}.',
+    invalidInputs: 'Graph. It follows your values once they are valid.',
+    point: 'Your point is marked: {{value}}.',
+    markedPole: 'Your x value, {{x}}, is on a pole.',
+    period: 'One period is shaded: {{interval}}.',
+    zeros: 'Rings mark the zeros.',
+    extrema: 'Dots mark the maxima and minima.',
+    poles: 'Dashed vertical lines mark the poles.',
+  },
+} as const;

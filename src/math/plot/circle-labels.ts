@@ -1,0 +1,155 @@
+import { type AngleFigure, type CircleFrame, sampleArc } from './circle-layout';
+import {
+  containsRect,
+  createBoundingSquare,
+  createCenteredRect,
+  intersectsPolyline,
+  intersectsRect,
+  movePoint,
+  type Point,
+} from './geometry';
+import { MARKER_RADIUS } from './graph-layout';
+import {
+  type Canvas,
+  formatCoordinates,
+  formatShortNumber,
+  type Label,
+  type LabelRequest,
+  placeLabel,
+} from './label';
+import { createDisplayNumber, type DisplayNumber } from '../expression/display-number';
+import { formatPlainText } from '../expression/format-plain-text';
+import { buildAngle } from '../expression/number-builders';
+import type { AngleReduction } from '../functions/angle-reduction';
+import { computeValueAtAngle } from '../functions/evaluate-function';
+import { createBaseFunction } from '../functions/trig-function';
+import { type AngleUnit, QUARTER_TURN } from '../numbers/angle-unit';
+
+// In pixels.
+const AXIS_LABEL_GAP = 14;
+const COORDINATE_GAPS = [10, 18, 30];
+const ANGLE_GAPS = [3, 8, 14, 22];
+const SEGMENT_GAPS = [6, 12, 20, 32];
+
+const QUARTER_TURN_INDICES = [0, 1, 2, 3];
+
+/** A label for which there is no room is null or absent. */
+export interface CircleLabels {
+  coordinates: Label | null;
+  angle: Label | null;
+  segment: Label | null;
+  axes: Label[];
+}
+
+interface CircleLabelOptions {
+  reduction: AngleReduction;
+  angleUnit: AngleUnit;
+  showsCoordinates: boolean;
+  measureText: Canvas['measureText'];
+}
+
+/** Returns the angle without its full turns. A sum such as 7 − 2π is given only as a decimal. */
+export function createDisplayAngle({ reducedAngle }: AngleReduction, angleUnit: AngleUnit): DisplayNumber {
+  const angle = createDisplayNumber(
+    reducedAngle,
+    angleUnit,
+    reducedAngle.isRational() ? 'decimal' : 'fraction',
+  );
+  return reducedAngle.terms.length > 1 ? { ...angle, exact: null } : angle;
+}
+
+function formatAngleLabel(reduction: AngleReduction, angleUnit: AngleUnit): string {
+  const { text, isExact } = formatShortNumber(createDisplayAngle(reduction, angleUnit));
+  return isExact ? text : `≈ ${text}`;
+}
+
+function formatPointLabel(reduction: AngleReduction, angleUnit: AngleUnit): string {
+  return formatCoordinates(
+    computeValueAtAngle(createBaseFunction('cos', angleUnit), reduction),
+    computeValueAtAngle(createBaseFunction('sin', angleUnit), reduction),
+  );
+}
+
+/** Returns the direction perpendicular to a segment through `anchor` that leads away from `triangle`. */
+function getOutwardRadians(anchor: Point, segmentRadians: number, triangle: Point[]): number {
+  const normalRadians = segmentRadians + Math.PI / 2;
+  const normal = movePoint({ x: 0, y: 0 }, normalRadians, 1);
+  const side = triangle.reduce(
+    (sum, { x, y }) => sum + normal.x * (x - anchor.x) + normal.y * (y - anchor.y),
+    0,
+  );
+  return side > 0 ? normalRadians + Math.PI : normalRadians;
+}
+
+function listAxisLabels(
+  { center, radius }: CircleFrame,
+  { angleUnit, measureText }: CircleLabelOptions,
+): Label[] {
+  return QUARTER_TURN_INDICES.map((index) => {
+    const text = formatPlainText(buildAngle(QUARTER_TURN[angleUnit].scale(index), angleUnit));
+    const size = measureText(text);
+    const distance = radius + AXIS_LABEL_GAP + (index % 2 === 0 ? size.width : size.height) / 2;
+    return { text, rect: createCenteredRect(movePoint(center, (index * Math.PI) / 2, distance), size) };
+  });
+}
+
+/** Places the labels in the order of their importance, so that none covers another or the point. */
+export function layoutCircleLabels(
+  frame: CircleFrame,
+  figure: AngleFigure,
+  options: CircleLabelOptions,
+): CircleLabels {
+  const { fn, bounds, center, radius } = frame;
+  const { point, segment } = figure;
+  const { reduction, angleUnit, showsCoordinates, measureText } = options;
+  const obstacles = [createBoundingSquare(point, MARKER_RADIUS)];
+  const strokes = [
+    ...frame.lines,
+    sampleArc(center, radius, 2 * Math.PI),
+    [center, point],
+    figure.arc,
+    figure.guide,
+    segment ? [segment.start, segment.end] : [],
+  ];
+
+  function addLabel(text: string, request: Omit<LabelRequest, 'size'>): Label | null {
+    const { width, height } = measureText(text);
+    const rect = placeLabel(
+      { ...request, size: { width: width + 4, height } },
+      { bounds, obstacles, strokes },
+    );
+    if (rect) obstacles.push(rect);
+    return rect && { text, rect };
+  }
+
+  function addSegmentLabel({ start, end, radians }: NonNullable<AngleFigure['segment']>): Label | null {
+    const anchor = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
+    return addLabel(`${fn} θ`, {
+      anchor,
+      radians: getOutwardRadians(anchor, radians, figure.triangle),
+      gaps: SEGMENT_GAPS,
+    });
+  }
+
+  const { reducedRadians } = reduction;
+  const coordinates = showsCoordinates
+    ? addLabel(formatPointLabel(reduction, angleUnit), {
+        anchor: point,
+        radians: reducedRadians,
+        gaps: COORDINATE_GAPS,
+      })
+    : null;
+  const segmentLabel = segment && addSegmentLabel(segment);
+  const angle = addLabel(formatAngleLabel(reduction, angleUnit), {
+    anchor: movePoint(center, reducedRadians / 2, figure.arcRadius),
+    radians: reducedRadians / 2,
+    gaps: ANGLE_GAPS,
+  });
+  const axes = listAxisLabels(frame, options).filter(
+    ({ rect }) =>
+      containsRect(bounds, rect) &&
+      !obstacles.some((obstacle) => intersectsRect(rect, obstacle)) &&
+      !strokes.some((stroke) => intersectsPolyline(rect, stroke)),
+  );
+  return { coordinates, angle, segment: segmentLabel, axes };
+}

@@ -1,0 +1,81 @@
+import { type TFunction } from 'i18next';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatSpokenText } from '@/i18n/format-spoken-text';
+import { buildValueChain } from '@/math/expression/display-number';
+import { SYMBOLS } from '@/math/expression/symbols';
+import { reduceAngle } from '@/math/functions/angle-reduction';
+import { evaluateAtAngle, type Evaluation } from '@/math/functions/evaluate-function';
+import { FUNCTION_TABLE } from '@/math/functions/function-table';
+import { convertDegrees } from '@/math/numbers/angle-unit';
+import { createDisplayAngle } from '@/math/plot/circle-labels';
+import { type CircleSpacing, layoutCircleFrame } from '@/math/plot/circle-layout';
+import { isBounded } from '@/math/plot/fit-viewport';
+import { type Solution } from '@/math/solution/solution';
+
+import { CircleFigure } from './circle-figure';
+import { describeAngle } from './describe-angle';
+import { AppText } from '../app-text';
+import { Card } from '../card';
+import { useCanvas, useMeasuredSize } from '../graph/use-canvas';
+import { SPACING } from '../theme/metrics';
+import { useColumnWidth } from '../use-column-width';
+
+const HEIGHT = { bounded: 272, unbounded: 328 };
+/** 2 is the largest value at a standard angle. */
+const CIRCLE_SPACING: CircleSpacing = { margin: { width: 56, height: 38 }, maxValue: 2.05 };
+/** Step mode has no angle of its own. */
+const EXAMPLE_DEGREES = 45;
+
+function getShownEvaluation({ trigFunction, result }: Solution): Evaluation {
+  if (result.mode === 'x') return result.evaluation;
+  const { angleUnit } = trigFunction;
+  return evaluateAtAngle(trigFunction, reduceAngle(convertDegrees(EXAMPLE_DEGREES, angleUnit), angleUnit));
+}
+
+function explainFigure(t: TFunction, { trigFunction, result }: Solution, evaluation: Evaluation): string {
+  const { fn } = trigFunction;
+  const sentences: string[] = [t(`unitCircle.definitions.${fn}`)];
+  if (result.mode === 'step')
+    sentences.push(t(`unitCircle.periods.degrees${FUNCTION_TABLE[fn].periodDegrees}`));
+  if (evaluation.reduction.turnCount !== 0n) sentences.push(t('unitCircle.fullTurnsRemoved'));
+  return [...sentences, describeAngle(t, trigFunction, evaluation)].join(' ');
+}
+
+export const UnitCircle = memo(function UnitCircle({ solution }: { solution: Solution }): ReactElement {
+  const { t } = useTranslation();
+  const { fn, angleUnit } = solution.trigFunction;
+  const height = isBounded(solution.trigFunction) ? HEIGHT.bounded : HEIGHT.unbounded;
+  const { size, onLayout } = useMeasuredSize({ width: useColumnWidth() - 2 * SPACING.sm, height });
+  const canvas = useCanvas({ width: size.width, height }, 'circle');
+  const evaluation = getShownEvaluation(solution);
+  const angle = buildValueChain(SYMBOLS.theta, createDisplayAngle(evaluation.reduction, angleUnit));
+
+  return (
+    <Card style={styles.card}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('unitCircle.description', { angle: formatSpokenText(t, angle) })}
+        onLayout={onLayout}
+      >
+        <CircleFigure
+          canvas={canvas}
+          frame={layoutCircleFrame(canvas.size, fn, CIRCLE_SPACING)}
+          evaluation={evaluation}
+          angleUnit={angleUnit}
+        />
+      </View>
+      <AppText variant="bodySmall" style={styles.explanation}>
+        {explainFigure(t, solution, evaluation)}
+      </AppText>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.sm },
+  explanation: { padding: SPACING.sm },
+});
