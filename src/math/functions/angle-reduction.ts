@@ -1,4 +1,4 @@
-import type Decimal from 'decimal.js';
+import type { Decimal } from 'decimal.js';
 
 import { type AngleUnit, FULL_TURN, HALF_TURN, QUARTER_TURN } from '../numbers/angle-unit';
 import {

@@ -1,4 +1,4 @@
-import type Decimal from 'decimal.js';
+import type { Decimal } from 'decimal.js';
 
 import { buildCall } from '../expression/builders';
 import type { Expression } from '../expression/expression';

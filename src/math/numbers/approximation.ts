@@ -1,4 +1,4 @@
-import Decimal from 'decimal.js';
+import { Decimal } from 'decimal.js';
 
 export interface Approximation {
   /** Within a relative 10⁻¹⁰ of the true value. */

@@ -1,4 +1,4 @@
-import Decimal from 'decimal.js';
+import { Decimal } from 'decimal.js';
 
 /**
  * An angle reaches 10⁶⁵ (b·c with 32 digits each), and three 32-character inputs can cancel to about

@@ -1,4 +1,4 @@
-import type Decimal from 'decimal.js';
+import type { Decimal } from 'decimal.js';
 
 import type { Expression } from '../expression/expression';
 import { approximateSum, type Approximation, computeSumSign, type PreciseEvaluator } from './approximation';

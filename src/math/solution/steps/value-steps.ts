@@ -2,7 +2,7 @@ import {
   buildCall,
   buildEquation,
   buildMultiple,
-  buildProduct,
+  
   buildRelationChain,
   buildSum,
 } from '../../expression/builders';
@@ -28,6 +28,12 @@ interface PartialValues {
   base: DisplayNumber;
   scaled: DisplayNumber;
   final: DisplayNumber;
+}
+
+/** Builds f(x) = a·fn(θ) + d, without d if it is 0. */
+function buildValueRule({ trigFunction, printed }: SolutionContext): Expression {
+  const letters = { ...printed, a: SYMBOLS.a, d: trigFunction.d.isZero() ? SYMBOLS.zero : SYMBOLS.d };
+  return buildEquation(F_OF_X, buildOutputAtAngle(letters, SYMBOLS.theta));
 }
 
 /** Without an exact `result`, `substitution` holds a rounded operand and follows `≈`. */
@@ -57,19 +63,19 @@ function createFactorStep(
   if (a.equals(PiPolynomial.ONE)) return null;
   const ruleId =
     quantities.amplitude.kind === 'amplitude' ? 'multiplyByAmplitude' : 'multiplyByStretchFactor';
-  const product = buildProduct(SYMBOLS.a, buildCall(fn, SYMBOLS.theta));
+  const rule = buildValueRule(context);
   const substitution = buildMultiple(printed.a, getPrimaryForm(base));
   const links = listValueLinks(scaled);
   if (d.isZero()) {
     return {
       ruleId,
-      rule: buildEquation(F_OF_X, product),
+      rule,
       ...createArithmeticLines(result.call, substitution, scaled, links),
     };
   }
   const angle = buildStepAngle(context, result, result.evaluation.reduction.angle);
   const left = buildMultiple(printed.a, buildCall(fn, angle));
-  return { ruleId, rule: product, ...createArithmeticLines(left, substitution, scaled, links.slice(0, 1)) };
+  return { ruleId, rule, ...createArithmeticLines(left, substitution, scaled, links.slice(0, 1)) };
 }
 
 function createVerticalShiftStep(
@@ -80,10 +86,7 @@ function createVerticalShiftStep(
   const { trigFunction, printed } = context;
   if (trigFunction.d.isZero()) return null;
   const ruleId = 'addVerticalShift';
-  const rule = buildEquation(
-    F_OF_X,
-    buildOutputAtAngle({ ...printed, a: SYMBOLS.a, d: SYMBOLS.d }, SYMBOLS.theta),
-  );
+  const rule = buildValueRule(context);
   if (!final.exact && Math.abs(final.value) < CANCELLATION_RATIO * Math.abs(trigFunction.d.toNumber())) {
     const angle = buildStepAngle(context, result, result.evaluation.reduction.angle);
     return {
