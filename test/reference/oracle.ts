@@ -9,17 +9,21 @@ export const DEGREE = PI.div(180);
 /** Exceeds the oracle's own rounding error, and is below any non-zero value of the generated inputs. */
 const NOISE_DECIMAL_PLACES = 170;
 
+/** Arguments that differ only by rounding errors beyond this many decimal places share a result. */
+const MEMO_DECIMAL_PLACES = 280;
+
 /** A sine at 300 digits takes milliseconds, and one solution repeats a few angles many times. */
 function memoize(compute) {
   const results = new Map();
   return (argument) => {
-    const key = argument.toString();
+    const key = argument.toFixed(MEMO_DECIMAL_PLACES);
     if (!results.has(key)) results.set(key, compute(argument));
     return results.get(key);
   };
 }
 
-const sin = memoize((angle) => angle.mod(PI.times(2)).sin());
+const computeReducedSine = memoize((angle) => angle.sin());
+const sin = (angle) => computeReducedSine(angle.mod(PI.times(2)));
 const cos = (angle) => sin(angle.plus(PI.div(2)));
 const arcsin = memoize((value) => value.asin());
 

@@ -9,7 +9,7 @@ function isNumberLiteral(expression: Expression, digits: string): boolean {
 
 function isNonZeroTerm(term: Expression): boolean {
   if (term.kind === 'highlight' || term.kind === 'degrees') return isNonZeroTerm(term.operand);
-  return !isNumberLiteral(term, '0');
+  return term.kind !== 'number' || term.digits !== '0';
 }
 
 export function buildInteger(value: bigint | number): Expression {
@@ -51,20 +51,13 @@ export function buildMultiple(coefficient: Expression, operand: Expression): Exp
   return buildProduct(coefficient, operand);
 }
 
-/** Builds a product without operators, such as 2kπ, from unsigned atoms. The empty product is 1. */
-export function buildJuxtaposition(factors: Expression[]): Expression {
-  if (factors.length <= 1) return factors[0] ?? SYMBOLS.one;
-  return { kind: 'product', notation: 'juxtaposition', factors };
-}
-
 /** A denominator of 1 is omitted. */
 export function buildFraction(numerator: Expression, denominator: Expression): Expression {
   return isNumberLiteral(denominator, '1') ? numerator : { kind: 'fraction', numerator, denominator };
 }
 
-/** An exponent of 1 is omitted. */
 export function buildPower(base: Expression, exponent: number): Expression {
-  return exponent === 1 ? base : { kind: 'power', base: encloseOperand(base, 'base'), exponent };
+  return { kind: 'power', base: encloseOperand(base, 'base'), exponent };
 }
 
 export function buildRadical(radicand: Expression): Expression {

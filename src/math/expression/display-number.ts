@@ -1,10 +1,16 @@
+import { buildDegrees, buildInteger, buildRelationChain } from './builders';
+import type { Expression, RelationLink } from './expression';
+import {
+  buildAngle,
+  buildExact,
+  buildRoundedDecimal,
+  MAX_POSITIONAL,
+  type Notation,
+} from './number-builders';
 import type { AngleUnit } from '../numbers/angle-unit';
 import { approximateSum, type Approximation } from '../numbers/approximation';
 import { findNearbyPiMultiple } from '../numbers/pi-form';
 import { PiPolynomial } from '../numbers/pi-polynomial';
-import { buildDegrees, buildRelationChain } from './builders';
-import type { Expression, RelationLink } from './expression';
-import { buildAngle, buildExact, buildRoundedDecimal, type Notation } from './number-builders';
 
 /** A number in every form in which it is shown. The expressions of an angle in degrees include the ° sign. */
 export interface DisplayNumber {
@@ -36,14 +42,23 @@ export function createIrrationalDisplayNumber(
   return { exact, decimal, isDecimalExact: false, piForm: findApproximatePiForm(value), value };
 }
 
+function createIntegerDisplayNumber(value: number, angleUnit: AngleUnit): DisplayNumber {
+  const integer = buildInteger(value);
+  const exact = angleUnit === 'degrees' ? buildDegrees(integer) : integer;
+  return { exact, decimal: exact, isDecimalExact: true, piForm: null, value };
+}
+
 /** Creates the display forms of an exact number. Pass `angleUnit` for an angle or an x coordinate. */
 export function createDisplayNumber(
   exactValue: PiPolynomial,
   angleUnit: AngleUnit = 'radians',
   notation: Notation = 'fraction',
 ): DisplayNumber {
-  const { value, rounded } = approximateSum(
-    [exactValue.toNumber()],
+  const value = exactValue.toNumber();
+  if (Math.abs(value) < MAX_POSITIONAL && exactValue.isInteger())
+    return createIntegerDisplayNumber(value, angleUnit);
+  const { rounded } = approximateSum(
+    [value],
     (PreciseDecimal) => new PreciseDecimal(exactValue.toDecimalString()),
   );
   const exact = buildAngle(exactValue, angleUnit, notation);

@@ -1,26 +1,18 @@
 import type { Fraction } from 'fraction.js';
 
-import type { AngleUnit } from '../numbers/angle-unit';
-import { roundDecimal } from '../numbers/approximation';
-import type { PiPolynomial, PiTerm } from '../numbers/pi-polynomial';
-import {
-  buildDegrees,
-  buildFraction,
-  buildInteger,
-  buildJuxtaposition,
-  buildNegation,
-  buildPower,
-  buildSum,
-} from './builders';
+import { buildDegrees, buildFraction, buildNegation, buildPower, buildSum } from './builders';
 import type { Expression } from './expression';
 import { formatPlainText } from './format-plain-text';
 import { SYMBOLS } from './symbols';
+import type { AngleUnit } from '../numbers/angle-unit';
+import { roundDecimal } from '../numbers/approximation';
+import type { PiPolynomial, PiTerm } from '../numbers/pi-polynomial';
 
 /** How an exact rational is written: 5/2 or 2.5. A non-terminating decimal is always a fraction. */
 export type Notation = 'fraction' | 'decimal';
 
 const MIN_POSITIONAL = 1e-6;
-const MAX_POSITIONAL = 1e7;
+export const MAX_POSITIONAL = 1e7;
 /** An angle in degrees is written as a decimal if its denominator divides this: 22.5°, but 360°/7. */
 const DECIMAL_DEGREES_DENOMINATOR = 10000n;
 
@@ -56,6 +48,16 @@ function formatTerminatingDecimal({ n: numerator, d: denominator }: Fraction): s
   return `${digits.slice(0, -fractionDigitCount)}.${digits.slice(-fractionDigitCount)}`.replace(/\.?0*$/, '');
 }
 
+/** Builds a product without operators, such as 2kπ, from unsigned atoms. The empty product is 1. */
+function buildJuxtaposition(factors: Expression[]): Expression {
+  if (factors.length <= 1) return factors[0] ?? SYMBOLS.one;
+  return { kind: 'product', notation: 'juxtaposition', factors };
+}
+
+function buildPiPower(exponent: number): Expression {
+  return exponent === 1 ? SYMBOLS.pi : buildPower(SYMBOLS.pi, exponent);
+}
+
 interface TermOptions {
   notation?: Notation;
   /** A factor between the coefficient and π, as k is in 2kπ/3. */
@@ -66,20 +68,26 @@ interface TermOptions {
 
 /** Spells a term in the order sign, integer, variable, π, radical, denominator. */
 export function buildTerm({ coefficient, exponent }: PiTerm, options: TermOptions): Expression {
-  const prefersDecimal = options.notation === 'decimal' && coefficient.d !== 1n;
-  const decimalDigits = prefersDecimal ? formatTerminatingDecimal(coefficient) : null;
-  const digits = decimalDigits ?? String(coefficient.n);
+  const isInteger = coefficient.d === 1n;
+  const decimalDigits =
+    options.notation === 'decimal' && !isInteger ? formatTerminatingDecimal(coefficient) : null;
+  const digits = decimalDigits ?? `${coefficient.n}`;
 
   const numerator: Expression[] = digits === '1' ? [] : [{ kind: 'number', digits }];
   if (options.variable) numerator.push(options.variable);
-  if (exponent > 0) numerator.push(buildPower(SYMBOLS.pi, exponent));
+  if (exponent > 0) numerator.push(buildPiPower(exponent));
   if (options.radical) numerator.push(options.radical);
 
-  const denominator = decimalDigits === null && coefficient.d !== 1n ? [buildInteger(coefficient.d)] : [];
-  if (exponent < 0) denominator.push(buildPower(SYMBOLS.pi, -exponent));
+  const denominator: Expression[] =
+    isInteger || decimalDigits ? [] : [{ kind: 'number', digits: `${coefficient.d}` }];
+  if (exponent < 0) denominator.push(buildPiPower(-exponent));
 
-  const magnitude = buildFraction(buildJuxtaposition(numerator), buildJuxtaposition(denominator));
-  return coefficient.s < 0n ? buildNegation(magnitude) : magnitude;
+  const product = buildJuxtaposition(numerator);
+  const magnitude: Expression =
+    denominator.length === 0
+      ? product
+      : { kind: 'fraction', numerator: product, denominator: buildJuxtaposition(denominator) };
+  return coefficient.s === 1n ? magnitude : { kind: 'negation', operand: magnitude };
 }
 
 /** Builds a sum with the positive terms first: 3 − π, not −π + 3. */

@@ -1,5 +1,6 @@
 import type { Decimal } from 'decimal.js';
 
+import type { TriangleSide } from './function-table';
 import { type AngleUnit, FULL_TURN, HALF_TURN, QUARTER_TURN } from '../numbers/angle-unit';
 import {
   convertFixedPointToNumber,
@@ -9,7 +10,6 @@ import {
   formatFixedPoint,
 } from '../numbers/fixed-point';
 import type { PiPolynomial } from '../numbers/pi-polynomial';
-import type { TriangleSide } from './function-table';
 
 export type Quadrant = 1 | 2 | 3 | 4;
 

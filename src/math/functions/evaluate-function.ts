@@ -1,20 +1,29 @@
-import { createIrrationalDisplayNumber, type DisplayNumber } from '../expression/display-number';
-import { approximateSum } from '../numbers/approximation';
-import type { PiPolynomial } from '../numbers/pi-polynomial';
 import { type AngleReduction, computePreciseSide, reduceAngle } from './angle-reduction';
 import { computeRatio, FUNCTION_TABLE } from './function-table';
 import { getStandardValue, transformStandardValue } from './standard-values';
 import { getAngleAtX, type TrigFunction } from './trig-function';
+import { createIrrationalDisplayNumber, type DisplayNumber } from '../expression/display-number';
+import { approximateSum, computeSumSign } from '../numbers/approximation';
+import type { PiPolynomial } from '../numbers/pi-polynomial';
 
 /** A denominator within 10 to this power of 0 counts as a pole. */
 export const POLE_TOLERANCE_EXPONENT = -12;
-const POLE_TOLERANCE = 10 ** POLE_TOLERANCE_EXPONENT;
+const POLE_TOLERANCE = Number(`1e${POLE_TOLERANCE_EXPONENT}`);
 
 export type Evaluation =
   /** `isExact` is false if the angle is only within the pole tolerance. */
   | { kind: 'pole'; isExact: boolean; reduction: AngleReduction }
   /** `exact` at a standard angle; otherwise `decimal`, and `value.exact` is null. */
   | { kind: 'exact' | 'decimal'; value: DisplayNumber; reduction: AngleReduction };
+
+function isWithinPoleTolerance({ fn, angleUnit }: TrigFunction, reduction: AngleReduction): boolean {
+  const { denominator } = FUNCTION_TABLE[fn];
+  if (denominator === 'radius') return false;
+  const excessSign = computeSumSign([Math.abs(reduction[denominator]), -POLE_TOLERANCE], (PreciseDecimal) =>
+    computePreciseSide(denominator, reduction, angleUnit, PreciseDecimal).abs().minus(POLE_TOLERANCE),
+  );
+  return excessSign <= 0;
+}
 
 function approximateValue({ fn, a, d, angleUnit }: TrigFunction, reduction: AngleReduction): DisplayNumber {
   const { numerator, denominator } = FUNCTION_TABLE[fn];
@@ -36,10 +45,7 @@ export function evaluateAtAngle(trigFunction: TrigFunction, reduction: AngleRedu
     if (!standardValue) return { kind: 'pole', isExact: true, reduction };
     return { kind: 'exact', value: transformStandardValue(standardValue, a, d), reduction };
   }
-  const { denominator } = FUNCTION_TABLE[fn];
-  if (denominator !== 'radius' && Math.abs(reduction[denominator]) <= POLE_TOLERANCE) {
-    return { kind: 'pole', isExact: false, reduction };
-  }
+  if (isWithinPoleTolerance(trigFunction, reduction)) return { kind: 'pole', isExact: false, reduction };
   return { kind: 'decimal', value: approximateValue(trigFunction, reduction), reduction };
 }
 

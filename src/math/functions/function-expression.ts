@@ -1,9 +1,9 @@
+import type { FunctionName } from './function-table';
+import type { ParameterName, ShiftForm, TrigFunction } from './trig-function';
 import { buildCall, buildEquation, buildHighlight, buildMultiple, buildSum } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { buildAngle, buildExact } from '../expression/number-builders';
 import { SYMBOLS } from '../expression/symbols';
-import type { FunctionName } from './function-table';
-import type { ParameterName, ShiftForm, TrigFunction } from './trig-function';
 
 /** A function whose parameters are expressions: either their values or their letters. */
 export interface PrintedFunction extends Record<ParameterName, Expression> {

@@ -1,13 +1,13 @@
 import type { Decimal } from 'decimal.js';
 
+import { FUNCTION_TABLE, type FunctionName } from './function-table';
+import { getStandardValue } from './standard-values';
 import { buildCall } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { buildExact } from '../expression/number-builders';
 import { type AngleUnit, convertDegrees, HALF_TURN } from '../numbers/angle-unit';
 import { PiPolynomial } from '../numbers/pi-polynomial';
 import { createExactPosition, type InverseAngle, type Position } from '../numbers/position';
-import { FUNCTION_TABLE, type FunctionName } from './function-table';
-import { getStandardValue } from './standard-values';
 
 const ACUTE_STANDARD_DEGREES = [30, 45, 60];
 

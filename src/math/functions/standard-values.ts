@@ -1,3 +1,4 @@
+import { computeRatio, type FunctionName } from './function-table';
 import { buildInteger, buildRadical } from '../expression/builders';
 import {
   createDisplayNumber,
@@ -8,7 +9,6 @@ import type { Expression } from '../expression/expression';
 import { buildExact, buildOrderedSum, buildTerm, listTermExpressions } from '../expression/number-builders';
 import { approximateSum } from '../numbers/approximation';
 import { PiPolynomial } from '../numbers/pi-polynomial';
-import { computeRatio, type FunctionName } from './function-table';
 
 /** The value coefficient·√radicand. */
 export interface StandardValue {
@@ -41,11 +41,14 @@ const FIRST_QUADRANT_VALUES: Record<FunctionName, Partial<Record<number, Standar
   cot: { 0: null, 30: SQRT3, 45: ONE, 60: SQRT3_OVER_3, 90: ZERO },
 };
 
+export function getReferenceDegrees(degrees: number): number {
+  return 90 - Math.abs(90 - (Math.abs(degrees) % 180));
+}
+
 /** Returns fn at a multiple of 30° or 45°, or null at a pole. */
 export function getStandardValue(fn: FunctionName, degrees: number): StandardValue | null {
   const reducedDegrees = ((degrees % 360) + 360) % 360;
-  const referenceDegrees = 90 - Math.abs(90 - (reducedDegrees % 180));
-  const value = FIRST_QUADRANT_VALUES[fn][referenceDegrees];
+  const value = FIRST_QUADRANT_VALUES[fn][getReferenceDegrees(degrees)];
   if (value === undefined)
     throw new RangeError(`degrees must be a multiple of 30 or 45, received ${degrees}`);
   const sineSign = reducedDegrees > 180 ? -1 : 1;

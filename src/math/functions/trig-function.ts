@@ -1,7 +1,7 @@
+import { FUNCTION_TABLE, type FunctionName } from './function-table';
 import type { Notation } from '../expression/number-builders';
 import { type AngleUnit, FULL_TURN, HALF_TURN } from '../numbers/angle-unit';
 import { PiPolynomial } from '../numbers/pi-polynomial';
-import { FUNCTION_TABLE, type FunctionName } from './function-table';
 
 export const SHIFT_FORMS = ['expanded', 'factored'] as const;
 

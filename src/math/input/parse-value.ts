@@ -27,6 +27,8 @@ export interface ParsedValue {
 
 export type ParseResult = ParsedValue | { isValid: false; error: ParseErrorCode };
 
+const KEYPAD_TEXT_PATTERN = /^[\d.−/π]*$/;
+
 /** Captures sign, numerator, π, denominator and trailing π. */
 const VALUE_PATTERN = /^(−)?(?=[\d.π])(\d+\.?\d*|\.\d+)?(π)?(?:\/(\d+\.?\d*|\.\d+)(π)?)?°?$/;
 
@@ -47,6 +49,7 @@ const ERROR_PATTERNS: readonly { pattern: RegExp; error: ParseErrorCode }[] = [
 
 /** Maps pasted and hardware-keyboard spellings to the keypad's characters. Commas are kept. */
 function normalizeText(text: string): string {
+  if (KEYPAD_TEXT_PATTERN.test(text)) return text;
   return text
     .replace(/[\u200b-\u200f\u2060-\u2064]/g, '')
     .replace(/[-\u2010-\u2014]/g, '−')

@@ -1,7 +1,7 @@
+import { DEFAULT_TEXTS, type FieldName } from './calculator-inputs';
+import { type ParsedValue, type ParseErrorCode, type ParseResult, parseValue } from './parse-value';
 import type { AngleUnit } from '../numbers/angle-unit';
 import { PiPolynomial } from '../numbers/pi-polynomial';
-import { DEFAULT_TEXTS, type FieldName } from './calculator-inputs';
-import { type ParsedValue, type ParseErrorCode, parseValue } from './parse-value';
 
 export type FieldErrorCode =
   | ParseErrorCode
@@ -57,13 +57,21 @@ const FIELD_RULES: Record<FieldName, FieldRule> = {
   n: checkN,
 };
 
+const parsedDefaults = new Map<string, ParseResult>();
+
+function parseDefaultText(text: string): ParseResult {
+  const parsed = parsedDefaults.get(text) ?? parseValue(text);
+  parsedDefaults.set(text, parsed);
+  return parsed;
+}
+
 export function isBlankText(text: string): boolean {
   return text.trim() === '';
 }
 
 /** Parses `text`, or the field's default if it is blank, and applies the field's rule. */
 export function validateField(field: FieldName, text: string, angleUnit: AngleUnit): FieldResult {
-  const parsed = parseValue(isBlankText(text) ? DEFAULT_TEXTS[angleUnit][field] : text);
+  const parsed = isBlankText(text) ? parseDefaultText(DEFAULT_TEXTS[angleUnit][field]) : parseValue(text);
   if (!parsed.isValid) return parsed;
   const error = FIELD_RULES[field](parsed, angleUnit);
   return error ? { isValid: false, error } : parsed;

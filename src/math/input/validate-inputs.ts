@@ -1,8 +1,8 @@
+import type { CalculatorInputs, FieldName } from './calculator-inputs';
+import { type FieldErrorCode, type FieldResult, isBlankText, validateField } from './validate-field';
 import type { Notation } from '../expression/number-builders';
 import type { TrigFunction } from '../functions/trig-function';
 import type { PiPolynomial } from '../numbers/pi-polynomial';
-import type { CalculatorInputs, FieldName } from './calculator-inputs';
-import { type FieldErrorCode, type FieldResult, isBlankText, validateField } from './validate-field';
 
 export type FieldErrors = Partial<Record<FieldName, FieldErrorCode>>;
 

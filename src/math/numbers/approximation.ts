@@ -23,10 +23,6 @@ function getSignificantDigitCount(value: number): number {
   return Math.abs(value) < 1 ? 6 : 7;
 }
 
-function roundDouble(value: number): number {
-  return Number(value.toPrecision(getSignificantDigitCount(value)));
-}
-
 /** Rounds half away from zero to 6 significant digits below 1, and to 7 from 1 upward. */
 export function roundDecimal(value: Decimal.Value): number {
   const decimal = new Decimal(value);
@@ -61,10 +57,13 @@ function addTerms(terms: number[]): { value: number; termMagnitude: number } {
 export function approximateSum(terms: number[], evaluatePrecisely: PreciseEvaluator): Approximation {
   const { value, termMagnitude } = addTerms(terms);
   const errorBound = termMagnitude * DOUBLE_RELATIVE_ERROR;
-  const rounded = roundDouble(value - errorBound);
-  const isDecided =
-    Math.abs(value) * MAX_RELATIVE_ERROR >= errorBound && rounded === roundDouble(value + errorBound);
-  return isDecided ? { value, rounded } : approximatePrecisely(termMagnitude, evaluatePrecisely);
+  const digitCount = getSignificantDigitCount(value);
+  const lowerDigits = (value - errorBound).toPrecision(digitCount);
+  const upperDigits = (value + errorBound).toPrecision(digitCount);
+  const isDecided = Math.abs(value) * MAX_RELATIVE_ERROR >= errorBound && lowerDigits === upperDigits;
+  return isDecided
+    ? { value, rounded: Number(lowerDigits) }
+    : approximatePrecisely(termMagnitude, evaluatePrecisely);
 }
 
 /** Returns the sign of a sum. The parameters are those of `approximateSum`. */

@@ -17,6 +17,10 @@ export interface PiTerm {
 
 export type Sign = -1 | 0 | 1;
 
+function isSameTerm(term: PiTerm, other: PiTerm | undefined): boolean {
+  return term.exponent === other?.exponent && term.coefficient.equals(other.coefficient);
+}
+
 function addTerm(terms: readonly PiTerm[], addend: PiTerm): readonly PiTerm[] {
   const { exponent } = addend;
   const likeTerm = terms.find((term) => term.exponent === exponent);
@@ -76,6 +80,7 @@ export class PiPolynomial {
   }
 
   negate(): PiPolynomial {
+    if (this.isZero()) return this;
     return new PiPolynomial(
       this.terms.map(({ coefficient, exponent }) => ({ coefficient: coefficient.neg(), exponent })),
     );
@@ -86,18 +91,28 @@ export class PiPolynomial {
   }
 
   multiply(factor: PiPolynomial): PiPolynomial {
+    const factorTerm = factor.getSingleTerm();
+    if (factorTerm) return this.multiplyByTerm(factorTerm);
     return factor.terms.reduce((sum, term) => sum.add(this.multiplyByTerm(term)), PiPolynomial.ZERO);
   }
 
   /** Multiplies by numerator/denominator. Both must be integers. */
   scale(numerator: bigint | number, denominator: bigint | number = 1n): PiPolynomial {
-    return this.multiply(PiPolynomial.fromRatio(numerator, denominator));
+    if (Number(numerator) === 0) return PiPolynomial.ZERO;
+    if (numerator === denominator) return this;
+    return new PiPolynomial(
+      this.terms.map(({ coefficient, exponent }) => ({
+        coefficient: coefficient.mul(BigInt(numerator), BigInt(denominator)),
+        exponent,
+      })),
+    );
   }
 
   /** `divisor` must have exactly one term, as every non-zero input and every period has. */
   divide(divisor: PiPolynomial): PiPolynomial {
     const divisorTerm = divisor.getSingleTerm();
     if (!divisorTerm) throw new RangeError(`divisor must have 1 term, received ${divisor.terms.length}`);
+    if (this.isZero()) return this;
     return new PiPolynomial(
       this.terms.map((term) => ({
         coefficient: term.coefficient.div(divisorTerm.coefficient),
@@ -128,7 +143,10 @@ export class PiPolynomial {
   }
 
   equals(other: PiPolynomial): boolean {
-    return this.subtract(other).isZero();
+    return (
+      this.terms.length === other.terms.length &&
+      this.terms.every((term, index) => isSameTerm(term, other.terms[index]))
+    );
   }
 
   isZero(): boolean {

@@ -1,8 +1,8 @@
 import type { Decimal } from 'decimal.js';
 
-import type { Expression } from '../expression/expression';
 import { approximateSum, type Approximation, computeSumSign, type PreciseEvaluator } from './approximation';
 import type { PiPolynomial } from './pi-polynomial';
+import type { Expression } from '../expression/expression';
 
 /** An acute angle that no `PiPolynomial` equals, such as arcsin(1/3). */
 export interface InverseAngle {

@@ -1,3 +1,6 @@
+import { analyzeFunction } from './function-analysis';
+import { listKeyPoints } from './key-points';
+import { computePeriodResult, computePointResult } from './main-result';
 import { buildEquation, buildInteger } from '../expression/builders';
 import { getPrimaryForm } from '../expression/display-number';
 import type { Expression } from '../expression/expression';
@@ -10,9 +13,6 @@ import {
 } from '../functions/function-expression';
 import type { FieldName } from '../input/calculator-inputs';
 import type { ValidatedInputs } from '../input/validate-inputs';
-import { analyzeFunction } from './function-analysis';
-import { listKeyPoints } from './key-points';
-import { computePeriodResult, computePointResult } from './main-result';
 import { provePeriodicity } from './proofs/periodicity-proof';
 import { proveSymmetry } from './proofs/symmetry-proof';
 import { computeQuantities } from './quantities';

@@ -1,3 +1,5 @@
+import type { PeriodicFamily } from './periodic-family';
+import type { DisplayFamily } from './solution';
 import {
   buildEquation,
   buildFraction,
@@ -11,6 +13,7 @@ import {
   createDisplayNumber,
   createIrrationalDisplayNumber,
   type DisplayNumber,
+  getPrimaryForm,
   isDecimalRedundant,
 } from '../expression/display-number';
 import type { Expression } from '../expression/expression';
@@ -25,8 +28,6 @@ import { SYMBOLS } from '../expression/symbols';
 import type { AngleUnit } from '../numbers/angle-unit';
 import { PiPolynomial } from '../numbers/pi-polynomial';
 import { approximatePosition, type Position } from '../numbers/position';
-import type { PeriodicFamily } from './periodic-family';
-import type { DisplayFamily } from './solution';
 
 /** Builds arcsin(1/3)/2 where the numerator of `coefficient` is 1, and otherwise 3/2·arcsin(1/3). */
 function buildInverseTerm(coefficient: PiPolynomial, call: Expression): Expression {
@@ -53,8 +54,8 @@ export function createDisplayPosition(position: Position, angleUnit: AngleUnit):
 
 /** Builds k·spacing as textbooks write it: 2kπ/3 or k·120°. */
 export function buildSpacingTerm(spacing: PiPolynomial, angleUnit: AngleUnit): Expression {
-  if (angleUnit === 'radians')
-    return buildSum(...spacing.terms.map((term) => buildTerm(term, { variable: SYMBOLS.k })));
+  const term = spacing.getSingleTerm();
+  if (term && angleUnit === 'radians') return buildTerm(term, { variable: SYMBOLS.k });
   const product = buildProduct(SYMBOLS.k, buildAngle(spacing.abs(), angleUnit));
   return spacing.getSign() < 0 ? buildNegation(product) : product;
 }
@@ -64,10 +65,17 @@ export function buildFamilyTerm({ offset, spacing }: PeriodicFamily, angleUnit: 
   return buildSum(buildPosition(offset, angleUnit), buildSpacingTerm(spacing, angleUnit));
 }
 
-export function createDisplayFamily(family: PeriodicFamily, angleUnit: AngleUnit): DisplayFamily {
-  const exact = buildEquation(SYMBOLS.x, buildFamilyTerm(family, angleUnit));
+/** Pass `spacing` if the display forms of `family.spacing` already exist. */
+export function createDisplayFamily(
+  family: PeriodicFamily,
+  angleUnit: AngleUnit,
+  spacing: DisplayNumber = createDisplayNumber(family.spacing, angleUnit),
+): DisplayFamily {
   const offset = createDisplayPosition(family.offset, angleUnit);
-  const spacing = createDisplayNumber(family.spacing, angleUnit);
+  const exact = buildEquation(
+    SYMBOLS.x,
+    buildSum(getPrimaryForm(offset), buildSpacingTerm(family.spacing, angleUnit)),
+  );
   if (isDecimalRedundant(offset) && isDecimalRedundant(spacing)) return { exact, decimal: null };
   const spacingTerm =
     angleUnit === 'radians'

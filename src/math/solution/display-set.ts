@@ -1,6 +1,6 @@
+import type { DisplaySet } from './solution';
 import { type DisplayNumber, getPrimaryForm, isDecimalRedundant } from '../expression/display-number';
 import type { Expression } from '../expression/expression';
-import type { DisplaySet } from './solution';
 
 /** Applies `buildSet` to the exact bounds and to the decimal bounds. */
 export function createDisplaySet(

@@ -1,7 +1,7 @@
+import { type SolvedFamily, solveTableFamily } from './periodic-family';
 import { FUNCTION_TABLE } from '../functions/function-table';
 import type { TrigFunction } from '../functions/trig-function';
 import type { PiPolynomial } from '../numbers/pi-polynomial';
-import { type SolvedFamily, solveTableFamily } from './periodic-family';
 
 export type ExtremumKind = 'maximum' | 'minimum';
 

@@ -1,8 +1,8 @@
-import { FUNCTION_TABLE } from '../functions/function-table';
-import type { TrigFunction } from '../functions/trig-function';
 import { type SolvedExtremum, solveExtremum } from './extrema';
 import { type SolvedFamily, solveTableFamily } from './periodic-family';
 import { type SolvedZeros, solveZeros } from './zeros';
+import { FUNCTION_TABLE } from '../functions/function-table';
+import type { TrigFunction } from '../functions/trig-function';
 
 /** The exact zeros, extrema and poles of a function, from which quantities, points and steps are derived. */
 export interface FunctionAnalysis {

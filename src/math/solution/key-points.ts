@@ -1,8 +1,8 @@
+import type { KeyPoint } from './solution';
 import { createDisplayNumber } from '../expression/display-number';
 import { FUNCTION_TABLE } from '../functions/function-table';
 import { getStandardValue, transformStandardValue } from '../functions/standard-values';
 import { getPeriod, getPhaseShift, type TrigFunction } from '../functions/trig-function';
-import type { KeyPoint } from './solution';
 
 const QUARTER_INDICES = [0, 1, 2, 3, 4];
 

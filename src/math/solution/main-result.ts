@@ -1,13 +1,13 @@
+import { createDisplaySet } from './display-set';
+import type { FunctionAnalysis } from './function-analysis';
+import { createDisplayPoint, selectNotablePoints } from './notable-points';
+import type { DisplaySet, Interval, PeriodResult, PointResult } from './solution';
 import { buildCall, buildInterval } from '../expression/builders';
 import { createDisplayNumber, getPrimaryForm } from '../expression/display-number';
 import { evaluateFunction } from '../functions/evaluate-function';
 import { getPeriod, type TrigFunction } from '../functions/trig-function';
 import type { StepModeInputs, XModeInputs } from '../input/validate-inputs';
 import type { AngleUnit } from '../numbers/angle-unit';
-import { createDisplaySet } from './display-set';
-import type { FunctionAnalysis } from './function-analysis';
-import { createDisplayPoint, selectNotablePoints } from './notable-points';
-import type { DisplaySet, Interval, PeriodResult, PointResult } from './solution';
 
 export function computePointResult({ trigFunction, x, xNotation }: XModeInputs): PointResult {
   const displayX = createDisplayNumber(x, trigFunction.angleUnit, xNotation);

@@ -1,11 +1,11 @@
-import { createDisplayNumber } from '../expression/display-number';
-import type { TrigFunction } from '../functions/trig-function';
-import { PiPolynomial } from '../numbers/pi-polynomial';
-import { comparePositions } from '../numbers/position';
 import { createDisplayPosition } from './display-family';
 import { analyzeFunction, type FunctionAnalysis } from './function-analysis';
 import { listFamilyMembers, type SolvedFamily } from './periodic-family';
 import type { DisplayPoint, Interval, NotablePoint, NotablePointKind } from './solution';
+import { createDisplayNumber } from '../expression/display-number';
+import type { TrigFunction } from '../functions/trig-function';
+import { PiPolynomial } from '../numbers/pi-polynomial';
+import { comparePositions } from '../numbers/position';
 
 /** Like `listNotablePoints`, for a function that is already analyzed. */
 export function selectNotablePoints(analysis: FunctionAnalysis, interval: Interval): NotablePoint[] {

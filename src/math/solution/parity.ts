@@ -1,8 +1,8 @@
+import type { Parity } from './solution';
 import { FUNCTION_TABLE, type FunctionName } from '../functions/function-table';
 import { getStandardValue } from '../functions/standard-values';
 import { getPhaseAngle, type TrigFunction } from '../functions/trig-function';
 import { QUARTER_TURN } from '../numbers/angle-unit';
-import type { Parity } from './solution';
 
 /** The right side of fn(θ + φ) = ±fn′(θ). */
 export interface ShiftIdentity {

@@ -1,3 +1,4 @@
+import type { Interval } from './solution';
 import type { AngleFamily } from '../functions/function-table';
 import { getPhaseAngle, type TrigFunction } from '../functions/trig-function';
 import { convertDegrees } from '../numbers/angle-unit';
@@ -9,7 +10,6 @@ import {
   type Position,
   translatePosition,
 } from '../numbers/position';
-import type { Interval } from './solution';
 
 /** The values offset + k·spacing for every integer k. */
 export interface PeriodicFamily {
@@ -20,9 +20,9 @@ export interface PeriodicFamily {
 /** A family of angles, and the x values at which a function's angle is one of them. */
 export interface SolvedFamily {
   angles: PeriodicFamily;
-  /** The direct result of solving for x; its spacing has the sign of b. */
-  unnormalized: PeriodicFamily;
-  /** The same set with 0 ≤ offset < spacing. */
+  /** The direct result of solving for x, whose spacing has the sign of b; null if it is normalized. */
+  unnormalized: PeriodicFamily | null;
+  /** The x values, with 0 ≤ offset < spacing. */
   normalized: PeriodicFamily;
 }
 
@@ -60,8 +60,13 @@ export function solveFamily(trigFunction: TrigFunction, angles: PeriodicFamily):
   const offset = dividePosition(translatePosition(angles.offset, getPhaseAngle(trigFunction).negate()), b);
   const unnormalized = { offset, spacing: angles.spacing.divide(b) };
   const ascending = { offset, spacing: unnormalized.spacing.abs() };
-  const firstPosition = getMemberPosition(ascending, findFirstIndex(ascending, PiPolynomial.ZERO));
-  return { angles, unnormalized, normalized: { offset: firstPosition, spacing: ascending.spacing } };
+  const firstIndex = findFirstIndex(ascending, PiPolynomial.ZERO);
+  if (firstIndex === 0n && b.getSign() > 0) return { angles, unnormalized: null, normalized: ascending };
+  return {
+    angles,
+    unnormalized,
+    normalized: { ...ascending, offset: getMemberPosition(ascending, firstIndex) },
+  };
 }
 
 /** Solves a family of the function table. */

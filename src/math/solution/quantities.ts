@@ -1,11 +1,3 @@
-import { buildInterval, buildNegation, buildUnion } from '../expression/builders';
-import { createDisplayNumber } from '../expression/display-number';
-import type { Expression } from '../expression/expression';
-import { SYMBOLS } from '../expression/symbols';
-import { FUNCTION_TABLE } from '../functions/function-table';
-import { getPeriod, getPhaseShift, hasShift, type TrigFunction } from '../functions/trig-function';
-import type { Sign } from '../numbers/pi-polynomial';
-import { comparePositions } from '../numbers/position';
 import { createDisplayFamily } from './display-family';
 import { createDisplaySet } from './display-set';
 import type { SolvedExtremum } from './extrema';
@@ -13,6 +5,14 @@ import type { FunctionAnalysis } from './function-analysis';
 import { getParity } from './parity';
 import type { DisplaySet, Extremum, Quantities, Shifts, Zeros } from './solution';
 import type { SolvedZeros } from './zeros';
+import { buildInterval, buildNegation, buildUnion } from '../expression/builders';
+import { createDisplayNumber, type DisplayNumber } from '../expression/display-number';
+import type { Expression } from '../expression/expression';
+import { SYMBOLS } from '../expression/symbols';
+import { FUNCTION_TABLE } from '../functions/function-table';
+import { getPeriod, getPhaseShift, hasShift, type TrigFunction } from '../functions/trig-function';
+import type { Sign } from '../numbers/pi-polynomial';
+import { comparePositions } from '../numbers/position';
 
 const SHIFT_DIRECTIONS: Record<Sign, Shifts['phaseShift']['direction']> = {
   '-1': 'left',
@@ -20,11 +20,15 @@ const SHIFT_DIRECTIONS: Record<Sign, Shifts['phaseShift']['direction']> = {
   1: 'right',
 };
 
-function createExtremum({ fn, angleUnit }: TrigFunction, { value, family }: SolvedExtremum): Extremum {
+function createExtremum(
+  { fn, angleUnit }: TrigFunction,
+  { value, family }: SolvedExtremum,
+  period: DisplayNumber,
+): Extremum {
   return {
     value: createDisplayNumber(value),
     isLocal: FUNCTION_TABLE[fn].range === 'split',
-    family: createDisplayFamily(family.normalized, angleUnit),
+    family: createDisplayFamily(family.normalized, angleUnit, period),
   };
 }
 
@@ -65,11 +69,12 @@ function createZeros({ angleUnit }: TrigFunction, zeros: SolvedZeros): Zeros {
 
 export function computeQuantities(trigFunction: TrigFunction, analysis: FunctionAnalysis): Quantities {
   const { fn, a, angleUnit } = trigFunction;
-  const maximum = analysis.maximum && createExtremum(trigFunction, analysis.maximum);
-  const minimum = analysis.minimum && createExtremum(trigFunction, analysis.minimum);
+  const period = createDisplayNumber(getPeriod(trigFunction), angleUnit);
+  const maximum = analysis.maximum && createExtremum(trigFunction, analysis.maximum, period);
+  const minimum = analysis.minimum && createExtremum(trigFunction, analysis.minimum, period);
   return {
     range: createRange(maximum, minimum),
-    period: createDisplayNumber(getPeriod(trigFunction), angleUnit),
+    period,
     amplitude: {
       kind: FUNCTION_TABLE[fn].range === 'bounded' ? 'amplitude' : 'stretchFactor',
       value: createDisplayNumber(a.abs()),

@@ -1,8 +1,8 @@
+import type { FunctionAnalysis } from './function-analysis';
+import type { Quantities } from './solution';
 import type { Expression } from '../expression/expression';
 import type { PrintedFunction } from '../functions/function-expression';
 import type { TrigFunction } from '../functions/trig-function';
-import type { FunctionAnalysis } from './function-analysis';
-import type { Quantities } from './solution';
 
 /** The computed facts that steps and proofs explain. */
 export interface SolutionContext {

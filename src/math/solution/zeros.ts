@@ -1,3 +1,6 @@
+import type { SolvedExtremum } from './extrema';
+import { type SolvedFamily, solveFamily, solveTableFamily } from './periodic-family';
+import type { NoZerosReason } from './solution';
 import type { Quadrant } from '../functions/angle-reduction';
 import { FUNCTION_TABLE } from '../functions/function-table';
 import { findAcuteAngle } from '../functions/inverse-angle';
@@ -6,9 +9,6 @@ import { getBasePeriod, type TrigFunction } from '../functions/trig-function';
 import { convertDegrees } from '../numbers/angle-unit';
 import { PiPolynomial } from '../numbers/pi-polynomial';
 import { dividePosition, type Position, translatePosition } from '../numbers/position';
-import type { SolvedExtremum } from './extrema';
-import { type SolvedFamily, solveFamily, solveTableFamily } from './periodic-family';
-import type { NoZerosReason } from './solution';
 
 export interface QuadrantFamily extends SolvedFamily {
   quadrant: Quadrant;

@@ -1,18 +1,23 @@
+import { buildExactDerivation, buildIntermediateDerivation, buildValueDerivation } from './derivation';
+import type { PointContext } from './point-context';
+import type { Step } from './step';
 import {
   buildAbsolute,
   buildCall,
+  buildDegrees,
   buildEquation,
   buildFraction,
   buildHighlight,
   buildInteger,
   buildNegation,
   buildPower,
+  buildRelation,
   buildRelationChain,
   buildTuple,
 } from '../../expression/builders';
 import { type DisplayNumber, getPrimaryForm } from '../../expression/display-number';
 import type { Expression } from '../../expression/expression';
-import { buildAngle } from '../../expression/number-builders';
+import { removeLeadingMinus } from '../../expression/parentheses';
 import { SYMBOLS } from '../../expression/symbols';
 import { type AngleReduction, reduceAngle } from '../../functions/angle-reduction';
 import { computeValueAtAngle, POLE_TOLERANCE_EXPONENT } from '../../functions/evaluate-function';
@@ -22,14 +27,9 @@ import {
   getDenominatorFunction,
   type TriangleSide,
 } from '../../functions/function-table';
-import { getStandardValue } from '../../functions/standard-values';
+import { getReferenceDegrees, getStandardValue } from '../../functions/standard-values';
 import { createBaseFunction, type TrigFunction } from '../../functions/trig-function';
 import { PiPolynomial } from '../../numbers/pi-polynomial';
-import type { PointResult } from '../solution';
-import type { SolutionContext } from '../solution-context';
-import { buildReducedAngle, buildReferenceAngle, buildStepAngle } from './angle-steps';
-import { buildExactDerivation, buildIntermediateDerivation, buildValueDerivation } from './derivation';
-import type { Step } from './step';
 
 function computeBaseValue(
   { angleUnit }: TrigFunction,
@@ -59,66 +59,74 @@ function buildQuotientRule(fn: FunctionName): Expression | null {
   return quotient && buildEquation(buildCall(fn, SYMBOLS.theta), quotient);
 }
 
-export function createPoleStep(context: SolutionContext, result: PointResult, isExact: boolean): Step {
-  const { fn } = context.trigFunction;
-  const denominatorFn = getDenominatorFunction(fn);
-  const denominator = buildCall(denominatorFn, buildReducedAngle(context, result));
-  const shared = { rule: buildQuotientRule(fn), textValues: { fn: denominatorFn } };
-  if (isExact)
-    return {
-      ...shared,
-      ruleId: 'detectPole',
-      lines: [buildExactDerivation(denominator, null, SYMBOLS.zero)],
-    };
-  const reference = reduceAngle(result.evaluation.reduction.referenceAngle, context.trigFunction.angleUnit);
+export function createPoleStep(
+  { trigFunction, reduction, reducedAngle }: PointContext,
+  isExact: boolean,
+): Step {
+  const denominatorFn = getDenominatorFunction(trigFunction.fn);
+  const denominator = buildCall(denominatorFn, reducedAngle.label);
+  const rule = buildQuotientRule(trigFunction.fn);
+  if (isExact) {
+    const lines = [buildExactDerivation(denominator, null, SYMBOLS.zero)];
+    return { ruleId: 'detectPole', rule, lines, textValues: { fn: denominatorFn } };
+  }
+  const magnitude = computeBaseValue(
+    trigFunction,
+    denominatorFn,
+    reduceAngle(reduction.referenceAngle, trigFunction.angleUnit),
+  );
   const bound = buildRelationChain(buildAbsolute(denominator), [
-    {
-      operator: '≈',
-      operand: buildHighlight(computeBaseValue(context.trigFunction, denominatorFn, reference).decimal),
-    },
+    { operator: '≈', operand: buildHighlight(magnitude.decimal) },
     { operator: '≤', operand: buildPower(buildInteger(10), POLE_TOLERANCE_EXPONENT) },
   ]);
-  return { ...shared, ruleId: 'detectNearPole', lines: [bound] };
+  return { ruleId: 'detectNearPole', rule, lines: [bound] };
 }
 
-function createAxisValueStep(context: SolutionContext, result: PointResult, baseValue: DisplayNumber): Step {
-  const { trigFunction } = context;
+function createAxisValueStep(
+  { trigFunction, reduction, reducedAngle }: PointContext,
+  baseValue: DisplayNumber,
+): Step {
   const { fn } = trigFunction;
-  const angle = buildReducedAngle(context, result);
   const coordinates = {
-    cos: getPrimaryForm(computeBaseValue(trigFunction, 'cos', result.evaluation.reduction)),
-    sin: getPrimaryForm(computeBaseValue(trigFunction, 'sin', result.evaluation.reduction)),
+    cos: getPrimaryForm(computeBaseValue(trigFunction, 'cos', reduction)),
+    sin: getPrimaryForm(computeBaseValue(trigFunction, 'sin', reduction)),
   };
-  const point = buildTuple(buildCall('cos', angle), buildCall('sin', angle));
+  const point = buildTuple(buildCall('cos', reducedAngle.label), buildCall('sin', reducedAngle.label));
   const quotient = buildQuotient(fn, (name) => coordinates[name]);
   return {
     ruleId: 'readAxisValue',
     rule: buildQuotientRule(fn),
     lines: [
       buildEquation(point, buildTuple(coordinates.cos, coordinates.sin)),
-      buildIntermediateDerivation(buildCall(fn, angle), quotient, baseValue),
+      buildIntermediateDerivation(buildCall(fn, reducedAngle.label), quotient, baseValue),
     ],
   };
 }
 
+function buildMagnitude(value: DisplayNumber): Expression {
+  const expression = getPrimaryForm(value);
+  return removeLeadingMinus(expression) ?? expression;
+}
+
+/** Derives fn at the reference angle, which is |baseValue|. */
 function createReferenceValueStep(
-  { trigFunction }: SolutionContext,
-  result: PointResult,
-  call: Expression,
+  { trigFunction, reduction, referenceAngle }: PointContext,
+  baseValue: DisplayNumber,
 ): Step {
   const { fn, angleUnit } = trigFunction;
+  const { standardDegrees } = reduction;
   const { reciprocalOf } = FUNCTION_TABLE[fn];
-  const reference = reduceAngle(result.evaluation.reduction.referenceAngle, angleUnit);
-  const value = computeBaseValue(trigFunction, fn, reference);
-  if (reference.standardDegrees === null) {
+  const call = buildCall(fn, referenceAngle.label);
+  const value = buildMagnitude(baseValue);
+  if (standardDegrees === null) {
     return {
       ruleId: 'approximateValue',
       rule: reciprocalOf && buildQuotientRule(fn),
-      lines: [buildIntermediateDerivation(call, null, value)],
+      lines: [buildRelation(call, '≈', buildHighlight(value))],
     };
   }
   if (reciprocalOf) {
-    const reciprocal = getPrimaryForm(computeBaseValue(trigFunction, reciprocalOf, reference));
+    const reciprocal = buildMagnitude(computeBaseValue(trigFunction, reciprocalOf, reduction));
     return {
       ruleId: 'readReciprocalValue',
       rule: buildEquation(
@@ -126,49 +134,36 @@ function createReferenceValueStep(
         buildFraction(SYMBOLS.one, buildCall(reciprocalOf, SYMBOLS.theta)),
       ),
       lines: [
-        buildEquation(buildCall(reciprocalOf, buildAngle(reference.angle, angleUnit)), reciprocal),
-        buildIntermediateDerivation(call, buildFraction(SYMBOLS.one, reciprocal), value),
+        buildEquation(buildCall(reciprocalOf, referenceAngle.label), reciprocal),
+        buildExactDerivation(call, buildFraction(SYMBOLS.one, reciprocal), value),
       ],
       textValues: { fn: reciprocalOf },
-      noteIds: getStandardValue(fn, reference.standardDegrees)?.radicand === 1 ? [] : ['rationalDenominator'],
+      noteIds: getStandardValue(fn, standardDegrees)?.radicand === 1 ? [] : ['rationalDenominator'],
     };
   }
-  const callInDegrees = buildCall(
-    fn,
-    buildAngle(PiPolynomial.fromRatio(reference.standardDegrees), 'degrees'),
-  );
+  const callInDegrees = buildCall(fn, buildDegrees(buildInteger(getReferenceDegrees(standardDegrees))));
   return {
     ruleId: 'readStandardValue',
     rule: angleUnit === 'radians' ? buildEquation(call, callInDegrees) : null,
-    lines: [buildIntermediateDerivation(call, null, value)],
+    lines: [buildExactDerivation(call, null, value)],
   };
 }
 
 /** Derives `baseValue`, which is fn(θ). If a is 1 and d is 0, the step ends with the value of f. */
-export function createBaseValueStep(
-  context: SolutionContext,
-  result: PointResult,
-  baseValue: DisplayNumber,
-): Step {
-  const { fn, a, d } = context.trigFunction;
-  const { angle, quadrant } = result.evaluation.reduction;
-  const referenceCall = buildCall(fn, buildReferenceAngle(context, result));
-  const step =
-    quadrant === null
-      ? createAxisValueStep(context, result, baseValue)
-      : createReferenceValueStep(context, result, referenceCall);
+export function createBaseValueStep(context: PointContext, baseValue: DisplayNumber): Step {
+  const { trigFunction, result, reduction, angle, referenceAngle } = context;
+  const { fn, a, d } = trigFunction;
+  const isOnAxis = reduction.quadrant === null;
+  const step = isOnAxis
+    ? createAxisValueStep(context, baseValue)
+    : createReferenceValueStep(context, baseValue);
 
-  const negatedCall = quadrant !== null && baseValue.value < 0 ? buildNegation(referenceCall) : null;
+  const negatedCall =
+    !isOnAxis && baseValue.value < 0 ? buildNegation(buildCall(fn, referenceAngle.label)) : null;
   if (d.isZero() && a.equals(PiPolynomial.ONE)) {
     step.lines.push(buildValueDerivation(result.call, negatedCall, baseValue));
   } else if (negatedCall) {
-    step.lines.push(
-      buildIntermediateDerivation(
-        buildCall(fn, buildStepAngle(context, result, angle)),
-        negatedCall,
-        baseValue,
-      ),
-    );
+    step.lines.push(buildIntermediateDerivation(buildCall(fn, angle.label), negatedCall, baseValue));
   }
   return step;
 }

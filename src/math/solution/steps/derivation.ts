@@ -1,10 +1,10 @@
-import { buildHighlight, buildRelationChain } from '../../expression/builders';
+import { buildEquation, buildHighlight, buildRelation, buildRelationChain } from '../../expression/builders';
 import { type DisplayNumber, listValueLinks } from '../../expression/display-number';
 import type { Expression, RelationLink } from '../../expression/expression';
 import { formatPlainText } from '../../expression/format-plain-text';
 
 export function isPrintedAlike(left: Expression, right: Expression): boolean {
-  return formatPlainText(left) === formatPlainText(right);
+  return left.kind === right.kind && formatPlainText(left) === formatPlainText(right);
 }
 
 /** Highlights the operand of the first link, which is the result; later links restate it. */
@@ -22,8 +22,7 @@ export function buildDerivation(
 ): Expression {
   const links = highlightFirstLink(resultLinks);
   if (!substitution) return buildRelationChain(left, links);
-  const substitutionText = formatPlainText(substitution);
-  const isRepeated = resultLinks.some((link) => formatPlainText(link.operand) === substitutionText);
+  const isRepeated = resultLinks.some((link) => isPrintedAlike(link.operand, substitution));
   return buildRelationChain(left, isRepeated ? links : [{ operator: '=', operand: substitution }, ...links]);
 }
 
@@ -42,7 +41,10 @@ export function buildExactDerivation(
   substitution: Expression | null,
   result: Expression,
 ): Expression {
-  return buildDerivation(left, substitution, [{ operator: '=', operand: result }]);
+  const highlightedResult = buildHighlight(result);
+  if (!substitution || isPrintedAlike(substitution, result))
+    return buildRelation(left, '=', highlightedResult);
+  return buildEquation(left, substitution, highlightedResult);
 }
 
 /** Builds a derivation of an intermediate result, which has a decimal only if it has no exact form. */

@@ -21,17 +21,14 @@ export function deriveFamily(
 ): FamilyDerivation {
   const { angleUnit } = trigFunction;
   const angleTerm = buildFamilyTerm(angles, angleUnit);
-  const needsNormalization =
-    unnormalized.spacing.getSign() < 0 || !unnormalized.offset.exactPart.equals(normalized.offset.exactPart);
 
   const lines: Expression[] = [];
   if (argument.kind !== 'variable') lines.push(buildRelation(argument, operator, angleTerm));
-  if (needsNormalization)
-    lines.push(buildRelation(SYMBOLS.x, operator, buildFamilyTerm(unnormalized, angleUnit)));
+  if (unnormalized) lines.push(buildRelation(SYMBOLS.x, operator, buildFamilyTerm(unnormalized, angleUnit)));
   lines.push(buildRelation(SYMBOLS.x, operator, buildHighlight(buildFamilyTerm(normalized, angleUnit))));
   return {
     rule: buildRelation(SYMBOLS.theta, operator, angleTerm),
     lines,
-    noteIds: needsNormalization ? ['normalizedFamily'] : [],
+    noteIds: unnormalized ? ['normalizedFamily'] : [],
   };
 }

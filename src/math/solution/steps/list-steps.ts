@@ -10,6 +10,7 @@ import {
   createPeriodStep,
   createPhaseShiftStep,
 } from './parameter-steps';
+import { createPointContext } from './point-context';
 import { createRangeStep } from './range-step';
 import type { Step } from './step';
 import { listValueSteps } from './value-steps';
@@ -34,7 +35,7 @@ function listQuantitySteps(context: SolutionContext): (Step | null)[] {
 export function listSteps(context: SolutionContext, result: Solution['result']): Step[] {
   const steps =
     result.mode === 'x'
-      ? [...listValueSteps(context, result), ...listQuantitySteps(context)]
+      ? [...listValueSteps(createPointContext(context, result)), ...listQuantitySteps(context)]
       : [
           ...listQuantitySteps(context),
           createIntervalStep(context, result),

@@ -1,8 +1,12 @@
+import { createAngleStep, createFullTurnStep, createReferenceAngleStep } from './angle-steps';
+import { createBaseValueStep, createPoleStep } from './base-value-step';
+import { buildDerivation, buildValueDerivation, highlightFirstLink, isPrintedAlike } from './derivation';
+import type { PointContext } from './point-context';
+import type { Step } from './step';
 import {
   buildCall,
   buildEquation,
   buildMultiple,
-  
   buildRelationChain,
   buildSum,
 } from '../../expression/builders';
@@ -11,14 +15,9 @@ import type { Expression, RelationLink } from '../../expression/expression';
 import { SYMBOLS } from '../../expression/symbols';
 import { computeValueAtAngle } from '../../functions/evaluate-function';
 import { buildOutputAtAngle, F_OF_X } from '../../functions/function-expression';
+import { FUNCTION_TABLE, getDenominatorFunction } from '../../functions/function-table';
 import { createBaseFunction } from '../../functions/trig-function';
 import { PiPolynomial } from '../../numbers/pi-polynomial';
-import type { PointResult } from '../solution';
-import type { SolutionContext } from '../solution-context';
-import { buildStepAngle, createAngleStep, createFullTurnStep, createReferenceAngleStep } from './angle-steps';
-import { createBaseValueStep, createPoleStep } from './base-value-step';
-import { buildDerivation, buildValueDerivation, highlightFirstLink, isPrintedAlike } from './derivation';
-import type { Step } from './step';
 
 /** Below this fraction of |d|, a sum of rounded terms no longer resembles the result: 1 − 1 ≈ −5·10⁻¹³. */
 const CANCELLATION_RATIO = 0.01;
@@ -31,7 +30,7 @@ interface PartialValues {
 }
 
 /** Builds f(x) = a·fn(θ) + d, without d if it is 0. */
-function buildValueRule({ trigFunction, printed }: SolutionContext): Expression {
+function buildValueRule({ trigFunction, printed }: PointContext): Expression {
   const letters = { ...printed, a: SYMBOLS.a, d: trigFunction.d.isZero() ? SYMBOLS.zero : SYMBOLS.d };
   return buildEquation(F_OF_X, buildOutputAtAngle(letters, SYMBOLS.theta));
 }
@@ -53,16 +52,11 @@ function createArithmeticLines(
   };
 }
 
-function createFactorStep(
-  context: SolutionContext,
-  result: PointResult,
-  { base, scaled }: PartialValues,
-): Step | null {
-  const { trigFunction, printed, quantities } = context;
+function createFactorStep(context: PointContext, { base, scaled }: PartialValues): Step | null {
+  const { trigFunction, printed, result, angle } = context;
   const { fn, a, d } = trigFunction;
   if (a.equals(PiPolynomial.ONE)) return null;
-  const ruleId =
-    quantities.amplitude.kind === 'amplitude' ? 'multiplyByAmplitude' : 'multiplyByStretchFactor';
+  const ruleId = FUNCTION_TABLE[fn].range === 'bounded' ? 'multiplyByAmplitude' : 'multiplyByStretchFactor';
   const rule = buildValueRule(context);
   const substitution = buildMultiple(printed.a, getPrimaryForm(base));
   const links = listValueLinks(scaled);
@@ -73,26 +67,20 @@ function createFactorStep(
       ...createArithmeticLines(result.call, substitution, scaled, links),
     };
   }
-  const angle = buildStepAngle(context, result, result.evaluation.reduction.angle);
-  const left = buildMultiple(printed.a, buildCall(fn, angle));
+  const left = buildMultiple(printed.a, buildCall(fn, angle.label));
   return { ruleId, rule, ...createArithmeticLines(left, substitution, scaled, links.slice(0, 1)) };
 }
 
-function createVerticalShiftStep(
-  context: SolutionContext,
-  result: PointResult,
-  { scaled, final }: PartialValues,
-): Step | null {
-  const { trigFunction, printed } = context;
+function createVerticalShiftStep(context: PointContext, { scaled, final }: PartialValues): Step | null {
+  const { trigFunction, printed, result, angle } = context;
   if (trigFunction.d.isZero()) return null;
   const ruleId = 'addVerticalShift';
   const rule = buildValueRule(context);
   if (!final.exact && Math.abs(final.value) < CANCELLATION_RATIO * Math.abs(trigFunction.d.toNumber())) {
-    const angle = buildStepAngle(context, result, result.evaluation.reduction.angle);
     return {
       ruleId,
       rule,
-      lines: [buildValueDerivation(result.call, buildOutputAtAngle(printed, angle), final)],
+      lines: [buildValueDerivation(result.call, buildOutputAtAngle(printed, angle.label), final)],
       noteIds: ['unroundedValues'],
     };
   }
@@ -101,25 +89,33 @@ function createVerticalShiftStep(
 }
 
 /** Lists the steps from x to f(x). A step that would change nothing is null. */
-export function listValueSteps(context: SolutionContext, result: PointResult): (Step | null)[] {
-  const { trigFunction } = context;
+export function listValueSteps(context: PointContext): (Step | null)[] {
+  const { trigFunction, result } = context;
   const { evaluation } = result;
-  const angleSteps = [createAngleStep(context, result), createFullTurnStep(context, result)];
-  if (evaluation.kind === 'pole') return [...angleSteps, createPoleStep(context, result, evaluation.isExact)];
+  const { fn, a, d, angleUnit } = trigFunction;
+  if (evaluation.kind === 'pole') {
+    return [
+      createAngleStep(context),
+      createFullTurnStep(context, getDenominatorFunction(fn)),
+      createPoleStep(context, evaluation.isExact),
+    ];
+  }
 
   const { reduction, value } = evaluation;
-  const values: PartialValues = {
-    base: computeValueAtAngle(createBaseFunction(trigFunction.fn, trigFunction.angleUnit), reduction),
-    scaled: trigFunction.d.isZero()
-      ? value
-      : computeValueAtAngle({ ...trigFunction, d: PiPolynomial.ZERO }, reduction),
-    final: value,
-  };
+
+  const scaled = d.isZero()
+    ? value
+    : computeValueAtAngle({ ...trigFunction, d: PiPolynomial.ZERO }, reduction);
+  const base = a.equals(PiPolynomial.ONE)
+    ? scaled
+    : computeValueAtAngle(createBaseFunction(fn, angleUnit), reduction);
+  const values: PartialValues = { base, scaled, final: value };
   return [
-    ...angleSteps,
-    createReferenceAngleStep(context, result),
-    createBaseValueStep(context, result, values.base),
-    createFactorStep(context, result, values),
-    createVerticalShiftStep(context, result, values),
+    createAngleStep(context),
+    createFullTurnStep(context, fn),
+    createReferenceAngleStep(context),
+    createBaseValueStep(context, values.base),
+    createFactorStep(context, values),
+    createVerticalShiftStep(context, values),
   ];
 }
