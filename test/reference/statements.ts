@@ -63,13 +63,12 @@ const FAMILY_RULE_PATTERN = /^find(RestrictedDomain|Poles|\w*Zeros|\w*Maxima|\w*
 export function listStepStatements(oracle, { steps }) {
   const genericScope = createGenericScope(oracle);
   const pointScope = bindX(oracle, genericScope, oracle.variables.x);
-  const valueStepCount = steps.findIndex(({ ruleId }) => ruleId === 'findPeriod');
   const definitions = {};
 
-  return steps.flatMap((step, index) => {
+  return steps.flatMap((step) => {
     const definition = step.lines.find((line) => ['φ', 'α'].includes(line.first.name));
     if (definition) definitions[definition.first.name] = evaluateExpression(definition.rest[0].operand, {});
-    const scope = { ...(index < valueStepCount ? pointScope : genericScope), ...definitions };
+    const scope = { ...(step.ruleId === 'findAngle' ? pointScope : genericScope), ...definitions };
     if (FAMILY_RULE_PATTERN.test(step.ruleId)) return listFamilyStatements(oracle, step, scope);
     if (step.ruleId.startsWith('select')) return listSelectionStatements(step.lines, scope);
     return listUnconditionalRelations(step).map((relation) => ({ relation, scope }));

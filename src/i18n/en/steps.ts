@@ -4,7 +4,8 @@ const rules = {
   findAngle: { title: 'Find the angle', explanation: 'Put x into the function and work out the inside.' },
   removeFullTurns: {
     title: 'Remove full turns',
-    explanation: 'A full turn of {{formula}} leads back to the same point on the unit circle.',
+    explanation:
+      'A full turn of {{formula}} leads back to the same point on the unit circle, so keep only the remainder φ.',
   },
   useReferenceAnglePositive: {
     title: 'Use the reference angle',
@@ -73,11 +74,12 @@ const rules = {
   },
   findFullDomain: {
     title: 'Find the domain',
-    explanation: 'Every angle has a {{fn}}, so x can be any real number and there are no poles.',
+    explanation: 'Every angle θ has a {{fn}}, so x can be any real number and there are no poles.',
   },
   findRestrictedDomain: {
     title: 'Find the domain',
-    explanation: 'The function divides by the {{fn}}, so leave out every x that makes it 0.',
+    explanation:
+      'The function divides by the {{fn}}, so leave out every x whose angle θ makes it 0. k is any integer.',
   },
   findBoundedRange: { title: 'Find the range', explanation: 'The {{fn}} takes every value from −1 to 1.' },
   findSplitRange: {
@@ -107,7 +109,10 @@ const rules = {
     explanation: 'To sketch one cycle, start at {{formula}} and go a quarter period at a time.',
   },
 
-  findZeros: { title: 'Find the zeros', explanation: 'f is 0 where the {{fn}} is 0. k is any integer.' },
+  findZeros: {
+    title: 'Find the zeros',
+    explanation: 'f is 0 where the {{fn}} of its angle θ is 0. k is any integer.',
+  },
   isolateFunction: {
     title: 'Set f(x) to 0',
     explanation: 'To find the zeros, get the {{fn}} alone on one side.',

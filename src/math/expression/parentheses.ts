@@ -12,7 +12,7 @@ interface PositionRule {
 const POSITION_RULES: Record<OperandPosition, PositionRule> = {
   afterSign: { enclosedKinds: ['sum'], allowsLeadingMinus: false },
   firstFactor: { enclosedKinds: ['sum'], allowsLeadingMinus: true },
-  laterFactor: { enclosedKinds: ['sum'], allowsLeadingMinus: false },
+  laterFactor: { enclosedKinds: ['sum', 'scientific'], allowsLeadingMinus: false },
   base: {
     enclosedKinds: ['sum', 'product', 'fraction', 'scientific', 'power', 'degrees'],
     allowsLeadingMinus: false,

@@ -1,3 +1,4 @@
+import type { Step } from './step';
 import {
   buildAbsolute,
   buildCall,
@@ -8,14 +9,13 @@ import {
   buildRelationChain,
   buildSum,
 } from '../../expression/builders';
-import { getPrimaryForm } from '../../expression/display-number';
 import type { Expression } from '../../expression/expression';
+import { buildExact } from '../../expression/number-builders';
 import { SYMBOLS } from '../../expression/symbols';
 import { F_OF_X } from '../../functions/function-expression';
 import { FUNCTION_TABLE } from '../../functions/function-table';
 import { PiPolynomial } from '../../numbers/pi-polynomial';
 import type { SolutionContext } from '../solution-context';
-import type { Step } from './step';
 
 /** Builds center − radius ≤ value ≤ center + radius. */
 function buildUpperDistanceBound(value: Expression, center: Expression, radius: Expression): Expression {
@@ -32,7 +32,7 @@ function buildLowerDistanceBound(value: Expression, center: Expression, radius: 
 }
 
 export function createRangeStep({ trigFunction, printed, argument, quantities }: SolutionContext): Step {
-  const { fn, a, d } = trigFunction;
+  const { fn, a, d, notations } = trigFunction;
   const { range } = FUNCTION_TABLE[fn];
   const membership = buildRelation(F_OF_X, '∈', buildHighlight(quantities.range.exact));
   if (range === 'reals')
@@ -40,7 +40,7 @@ export function createRangeStep({ trigFunction, printed, argument, quantities }:
 
   const buildBound = range === 'bounded' ? buildUpperDistanceBound : buildLowerDistanceBound;
   const call = buildCall(fn, argument);
-  const amplitude = getPrimaryForm(quantities.amplitude.value);
+  const amplitude = buildExact(a.abs(), notations.a);
   const lines = [buildBound(call, SYMBOLS.zero, SYMBOLS.one)];
   if (!a.equals(PiPolynomial.ONE))
     lines.push(buildBound(buildMultiple(printed.a, call), SYMBOLS.zero, amplitude));
