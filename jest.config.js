@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@shopify/flash-list',
   'gifted-charts-core',
   'lucide-react-native',
+  'p-timeout',
 ];
 
 function createPlatformProject(platform) {

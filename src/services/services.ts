@@ -1,8 +1,13 @@
 import { type AppStorage } from '@/storage/app-storage';
 
+import { type AdSlot } from './ad-slot';
+import { type PurchaseService } from './purchase-service';
+
 /** Values that the app's owner supplies at build time. */
 export interface AppConfig {
+  appVersion: string;
   communityUrl: string;
+  privacyPolicyUrl: string;
   /** Absolute URL of the directory that holds the tutorial videos. Ends with a slash. */
   tutorialBaseUrl: string;
 }
@@ -19,6 +24,8 @@ export interface ConfirmDialogOptions {
 export interface Services {
   config: AppConfig;
   storage: AppStorage;
+  purchaseService: PurchaseService;
+  adSlot: AdSlot;
   /** Opens the system share sheet. Rejects when it cannot be opened. */
   shareText: (text: string) => Promise<void>;
   /** Resolves to true only when the user confirms. */

@@ -1,6 +1,19 @@
 import { Drawer } from 'expo-router/drawer';
 import { type ReactElement } from 'react';
 
+import { SideMenu } from '@/features/menu/side-menu';
+import { useDrawerOptions } from '@/features/menu/use-drawer-options';
+
 export default function DrawerLayout(): ReactElement {
-  return <Drawer screenOptions={{ headerShown: false, drawerType: 'front' }} />;
+  const drawerOptions = useDrawerOptions();
+  return (
+    <Drawer
+      backBehavior="firstRoute"
+      drawerContent={(contentProps) => <SideMenu {...contentProps} />}
+      // On History, the drawer's swipe would compete with the swipe of a row.
+      screenOptions={({ route }) => ({ ...drawerOptions, swipeEnabled: route.name !== 'history' })}
+    >
+      <Drawer.Screen name="index" />
+    </Drawer>
+  );
 }

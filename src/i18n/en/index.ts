@@ -1,8 +1,12 @@
+export { about } from './about';
 export { calculator } from './calculator';
 export { common } from './common';
 export { graph } from './graph';
 export { history } from './history';
+export { menu } from './menu';
 export { proofs } from './proofs';
+export { recovery } from './recovery';
+export { removeAds } from './remove-ads';
 export { result } from './result';
 export { spokenMath } from './spoken-math';
 export { steps } from './steps';

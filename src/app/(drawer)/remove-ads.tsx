@@ -1,0 +1,1 @@
+export { RemoveAdsScreen as default } from '@/features/remove-ads/remove-ads-screen';

@@ -1,0 +1,68 @@
+import Check from 'lucide-react-native/icons/check';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/ui/app-text';
+import { ListCard } from '@/ui/card';
+import { Screen, ScreenScrollView } from '@/ui/screen';
+import { ScreenHeader } from '@/ui/screen-header';
+import { SPACING } from '@/ui/theme/metrics';
+import { useColors } from '@/ui/theme/theme-context';
+
+import { OfferHero } from './offer-hero';
+import { PurchaseControls } from './purchase-controls';
+
+const BENEFIT_NAMES = ['noBanners', 'payOnce', 'restorable'] as const;
+
+// Window heights below which the buttons would start off screen.
+const MIN_HEIGHT_FOR_WAVE = 720;
+const MIN_HEIGHT_FOR_SINGLE_COLUMN = 500;
+
+function BenefitList(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <ListCard>
+      {BENEFIT_NAMES.map((benefitName) => (
+        <View key={benefitName} style={styles.benefit}>
+          <Check size={20} color={colors.accent} />
+          <AppText variant="bodyMedium" style={styles.benefitText}>
+            {t(`removeAds.benefits.${benefitName}`)}
+          </AppText>
+        </View>
+      ))}
+    </ListCard>
+  );
+}
+
+export function RemoveAdsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const hasTwoColumns = width > height && height < MIN_HEIGHT_FOR_SINGLE_COLUMN;
+  const sectionStyle = [styles.section, hasTwoColumns && styles.column];
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('removeAds.title')} leadingButton="menu" />
+      <ScreenScrollView contentContainerStyle={hasTwoColumns ? styles.twoColumns : styles.singleColumn}>
+        <View style={sectionStyle}>
+          <OfferHero hasWave={height >= MIN_HEIGHT_FOR_WAVE} />
+          <BenefitList />
+        </View>
+        <View style={sectionStyle}>
+          <PurchaseControls />
+        </View>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  singleColumn: { justifyContent: 'space-between' },
+  twoColumns: { flexDirection: 'row', maxWidth: '100%', gap: SPACING.lg },
+  section: { gap: SPACING.md },
+  column: { flex: 1 },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
+  benefitText: { flex: 1 },
+});

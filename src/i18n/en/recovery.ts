@@ -1,0 +1,10 @@
+export const recovery = {
+  error: {
+    title: 'Something went wrong',
+    description: 'This screen couldn’t be shown. Your saved calculations are safe.',
+  },
+  notFound: {
+    title: 'Page not found',
+    description: 'This link doesn’t lead anywhere in the app.',
+  },
+} as const;

@@ -1,0 +1,26 @@
+export const removeAds = {
+  title: 'Remove ads',
+  headline: 'Just you\nand the math.',
+  benefits: {
+    noBanners: 'No banners, anywhere',
+    payOnce: 'Pay once, no subscription',
+    restorable: 'Restore it with your store account',
+  },
+  loadingPrice: 'Loading the price…',
+  buy: 'Buy',
+  buyFor: 'Buy for {{price}}',
+  purchasing: 'Waiting for the store…',
+  restore: 'Restore purchases',
+  restoring: 'Restoring…',
+  notices: {
+    purchased: 'Thank you! The ads are gone.',
+    restored: 'Purchase restored. The ads are gone.',
+    owned: 'Ads are removed. Thank you!',
+    pending: 'Your purchase is waiting for approval. The ads go away once it’s confirmed.',
+    cancelled: 'Purchase cancelled. You weren’t charged.',
+    refused: 'The store didn’t accept the purchase.',
+    nothingToRestore: 'Nothing to restore. Check that you’re signed in with the account that paid.',
+    restoreCancelled: 'Restore cancelled. Nothing has changed.',
+    unavailable: 'Store unavailable, try later',
+  },
+} as const;

@@ -1,0 +1,16 @@
+import { screen, type userEvent } from '@testing-library/react-native';
+
+import { pressButton } from './calculator-actions';
+import { advanceTime } from './render-app';
+
+type User = ReturnType<typeof userEvent.setup>;
+
+export async function pressLink(user: User, name: string | RegExp) {
+  await user.press(screen.getByRole('link', { name }));
+  await advanceTime();
+}
+
+export async function selectMenuItem(user: User, name: string) {
+  await pressButton(user, 'Open menu');
+  await pressLink(user, name);
+}
