@@ -1,7 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 
 import { AppText } from '@/ui/app-text';
 import { createStylesHook } from '@/ui/theme/create-styles-hook';
@@ -10,6 +10,7 @@ import { useColors } from '@/ui/theme/theme-context';
 import { Touchable } from '@/ui/touchable';
 
 import { formatDuration } from './format-duration';
+import { THUMBNAILS } from './thumbnails';
 import { type Tutorial } from './tutorial-catalog';
 
 interface TutorialRowProps {
@@ -21,10 +22,11 @@ export function TutorialRow({ tutorial, onPress }: TutorialRowProps): ReactEleme
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
-  const { title, durationSec } = tutorial;
+  const { id, title, durationSec } = tutorial;
 
   return (
     <Touchable label={t('tutorials.rowLabel', { title, durationSec })} onPress={onPress} style={styles.row}>
+      <Image source={THUMBNAILS[id]} style={styles.thumbnail} />
       <View style={styles.text}>
         <AppText variant="subheading">{title}</AppText>
         <AppText variant="caption" color="textMuted">
@@ -40,6 +42,7 @@ export function TutorialRow({ tutorial, onPress }: TutorialRowProps): ReactEleme
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  thumbnail: { width: 88, height: 50, borderRadius: RADIUS.small },
   text: { flex: 1 },
   playBadge: { padding: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: colors.accentTint },
 }));

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 export const LOAD_TIMEOUT_MS = 20_000;
 
-export type PlaybackStatus = 'loading' | 'ready' | 'failed';
+type PlaybackStatus = 'loading' | 'ready' | 'failed';
 
 interface Playback {
   status: PlaybackStatus;

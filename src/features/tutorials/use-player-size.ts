@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme/metrics';
 
-export const VIDEO_ASPECT_RATIO = 16 / 9;
+const VIDEO_ASPECT_RATIO = 16 / 9;
 
 /** Leaves room for the header, so that the player's controls are visible in landscape. */
 const MAX_HEIGHT_RATIO = 0.78;
