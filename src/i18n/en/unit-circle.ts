@@ -13,7 +13,6 @@ export const unitCircle = {
     degrees360: 'In each period the point goes once around the circle.',
   },
   fullTurnsRemoved: 'Full turns change nothing, so they are left out.',
-  roundedAngle: 'about {{angle}}',
   positive: 'At {{angle}} the point is in quadrant {{quadrant}}, so the {{fn}} is positive.',
   negative: 'At {{angle}} the point is in quadrant {{quadrant}}, so the {{fn}} is negative.',
   onAxis: 'At {{angle}} the point is on an axis, and the {{fn}} is {{value}}.',

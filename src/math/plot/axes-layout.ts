@@ -1,5 +1,12 @@
 import { type AxisTicks, computeTicks } from './compute-ticks';
-import { containsRect, createCenteredRect, createInsetRect, type Rect, type Size } from './geometry';
+import {
+  containsRect,
+  createCenteredRect,
+  createInsetRect,
+  intersectsRect,
+  type Rect,
+  type Size,
+} from './geometry';
 import type { Canvas, Label } from './label';
 import { getXTickScale, getYTickScale } from './tick-scale';
 import { projectX, projectY, type Viewport } from './viewport';
@@ -87,6 +94,9 @@ export function layoutAxes({ size, measureText }: Canvas, options: AxesOptions):
     const center = { x: left - MARKER_MARGIN - textSize.width / 2, y: projectY(viewport, plotRect, offset) };
     return { text, rect: createCenteredRect(center, textSize) };
   });
+  const clearYLabels = yLabels.filter(
+    ({ rect }) => !xLabels.some((label) => intersectsRect(rect, label.rect)),
+  );
   const labelBounds = createInsetRect(size, EDGE_MARGIN);
 
   return {
@@ -95,7 +105,7 @@ export function layoutAxes({ size, measureText }: Canvas, options: AxesOptions):
     plotRect,
     gridXs: xAxis.ticks.map(({ offset }) => projectX(viewport, plotRect, offset)),
     gridYs: yAxis.ticks.map(({ offset }) => projectY(viewport, plotRect, offset)),
-    labels: [...xLabels, ...yLabels].filter(({ rect }) => containsRect(labelBounds, rect)),
+    labels: [...xLabels, ...clearYLabels].filter(({ rect }) => containsRect(labelBounds, rect)),
     origins: { x: xAxis.origin, y: yAxis.origin },
   };
 }

@@ -1,4 +1,4 @@
-import { type AngleFigure, type CircleFrame, sampleArc } from './circle-layout';
+import { type AngleFigure, type CircleFrame } from './circle-layout';
 import {
   containsRect,
   createBoundingSquare,
@@ -13,6 +13,7 @@ import {
   type Canvas,
   formatCoordinates,
   formatShortNumber,
+  formatShortRelation,
   type Label,
   type LabelRequest,
   placeLabel,
@@ -27,7 +28,7 @@ import { type AngleUnit, QUARTER_TURN } from '../numbers/angle-unit';
 
 // In pixels.
 const AXIS_LABEL_GAP = 14;
-const COORDINATE_GAPS = [10, 18, 30];
+const COORDINATE_GAPS = [12, 20, 30];
 const ANGLE_GAPS = [3, 8, 14, 22];
 const SEGMENT_GAPS = [6, 12, 20, 32];
 
@@ -58,9 +59,12 @@ export function createDisplayAngle({ reducedAngle }: AngleReduction, angleUnit: 
   return reducedAngle.terms.length > 1 ? { ...angle, exact: null } : angle;
 }
 
+/** A number without π or ° would not be recognized as the angle, so it is given as `θ = 4`. */
 function formatAngleLabel(reduction: AngleReduction, angleUnit: AngleUnit): string {
-  const { text, isExact } = formatShortNumber(createDisplayAngle(reduction, angleUnit));
-  return isExact ? text : `≈ ${text}`;
+  const angle = createDisplayAngle(reduction, angleUnit);
+  const { text, isExact } = formatShortNumber(angle);
+  const hasAngleSymbol = angleUnit === 'degrees' || reduction.reducedAngle.isPiMultiple();
+  return isExact && hasAngleSymbol ? text : formatShortRelation('θ', angle);
 }
 
 function formatPointLabel(reduction: AngleReduction, angleUnit: AngleUnit): string {
@@ -99,13 +103,13 @@ export function layoutCircleLabels(
   figure: AngleFigure,
   options: CircleLabelOptions,
 ): CircleLabels {
-  const { fn, bounds, center, radius } = frame;
+  const { fn, bounds, center } = frame;
   const { point, segment } = figure;
   const { reduction, angleUnit, showsCoordinates, measureText } = options;
   const obstacles = [createBoundingSquare(point, MARKER_RADIUS)];
   const strokes = [
     ...frame.lines,
-    sampleArc(center, radius, 2 * Math.PI),
+    frame.outline,
     [center, point],
     figure.arc,
     figure.guide,
@@ -139,12 +143,12 @@ export function layoutCircleLabels(
         gaps: COORDINATE_GAPS,
       })
     : null;
-  const segmentLabel = segment && addSegmentLabel(segment);
   const angle = addLabel(formatAngleLabel(reduction, angleUnit), {
     anchor: movePoint(center, reducedRadians / 2, figure.arcRadius),
     radians: reducedRadians / 2,
     gaps: ANGLE_GAPS,
   });
+  const segmentLabel = segment && addSegmentLabel(segment);
   const axes = listAxisLabels(frame, options).filter(
     ({ rect }) =>
       containsRect(bounds, rect) &&

@@ -35,6 +35,7 @@ const ARC_STEP_RADIANS = Math.PI / 24;
 const ARC_RADIUS_RATIO = 0.28;
 
 // In pixels.
+export const STANDARD_POINT_RADIUS = 2;
 const EDGE_MARGIN = 4;
 const AXIS_OVERHANG = 10;
 /** Longer than any canvas. */
@@ -57,6 +58,8 @@ export interface CircleFrame {
   /** The axes, and the tangent that the segment of tan or cot lies on. */
   lines: Polyline[];
   standardPoints: Point[];
+  /** The outer edge of the circle and its dots. */
+  outline: Polyline;
 }
 
 /** The parts of the figure that depend on the angle, in pixels. */
@@ -72,7 +75,7 @@ export interface AngleFigure {
   triangle: Polyline;
 }
 
-export function sampleArc(center: Point, radius: number, radians: number): Polyline {
+function sampleArc(center: Point, radius: number, radians: number): Polyline {
   const stepCount = Math.max(1, Math.ceil(Math.abs(radians) / ARC_STEP_RADIANS));
   return Array.from({ length: stepCount + 1 }, (_, index) =>
     movePoint(center, (radians * index) / stepCount, radius),
@@ -86,6 +89,10 @@ function createLine(point: Point, radians: number, halfLength: number, bounds: R
 function getSegmentStart(fn: FunctionName, center: Point, radius: number, cosine: number): Point {
   const { x, y } = SEGMENT_TABLE[fn].getStart(cosine);
   return { x: center.x + radius * x, y: center.y - radius * y };
+}
+
+export function needsTallFrame(fn: FunctionName): boolean {
+  return FUNCTION_TABLE[fn].range !== 'bounded' && SEGMENT_TABLE[fn].axis === 'y';
 }
 
 export function layoutCircleFrame(
@@ -114,7 +121,8 @@ export function layoutCircleFrame(
   const standardPoints = STANDARD_DEGREES.map((degrees) =>
     movePoint(center, (degrees * Math.PI) / 180, radius),
   );
-  return { fn, size, bounds, center, radius, lines, standardPoints };
+  const outline = sampleArc(center, radius + STANDARD_POINT_RADIUS, 2 * Math.PI);
+  return { fn, size, bounds, center, radius, lines, standardPoints, outline };
 }
 
 export function layoutAngleFigure(frame: CircleFrame, { kind, reduction }: Evaluation): AngleFigure {

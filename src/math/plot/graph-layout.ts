@@ -1,5 +1,5 @@
 import type { AxesLayout } from './axes-layout';
-import { countPeriods, isBounded } from './fit-viewport';
+import { countPeriods, isBounded, isShapeVisible } from './fit-viewport';
 import { clampPoint, containsPoint, type Point, type Polyline, type Rect } from './geometry';
 import type { Label } from './label';
 import { sampleCurve } from './sample-curve';
@@ -110,7 +110,10 @@ export function layoutGraph(
   const xAxisY = clampedOrigin.y === origin.y ? origin.y : null;
   const baselineY = xAxisY ?? clampPoint(midlinePoint, plotRect).y;
   const branches = sampleCurve(trigFunction, viewport, plotRect);
-  const hasGuide = guideFunction !== null && hasRoomForDetail(guideFunction, axes);
+  const hasGuide =
+    guideFunction !== null &&
+    isShapeVisible(guideFunction, viewport) &&
+    hasRoomForDetail(guideFunction, axes);
   return {
     axes,
     xAxisY,

@@ -10,6 +10,7 @@ import {
   type Size,
 } from './geometry';
 import type { DisplayNumber } from '../expression/display-number';
+import type { RelationLink, VariableName } from '../expression/expression';
 import { formatPlainText } from '../expression/format-plain-text';
 
 export interface Label {
@@ -70,8 +71,8 @@ export function placeLabel(
   if (request.size.width > bounds.width || request.size.height > bounds.height) return null;
   let bestRect: Rect | null = null;
   let leastCrossingCount = Infinity;
-  for (const gap of request.gaps) {
-    for (const deviation of DIRECTION_DEVIATIONS) {
+  for (const deviation of DIRECTION_DEVIATIONS) {
+    for (const gap of request.gaps) {
       const rect = createCandidateRect(request, request.radians + deviation, gap, bounds);
       if (obstacles.some((obstacle) => intersectsRect(rect, obstacle))) continue;
       const crossingCount = strokes.filter((stroke) => intersectsPolyline(rect, stroke)).length;
@@ -85,11 +86,15 @@ export function placeLabel(
   return bestRect;
 }
 
-/** Formats the exact form if it is short, and otherwise the decimal. */
+/** Returns the exact form if it is short, and otherwise the decimal. */
+export function getShortForm({ exact, decimal, isDecimalExact }: DisplayNumber): RelationLink {
+  if (exact && formatPlainText(exact).length <= MAX_EXACT_LENGTH) return { operator: '=', operand: exact };
+  return { operator: isDecimalExact ? '=' : '≈', operand: decimal };
+}
+
 export function formatShortNumber(number: DisplayNumber): { text: string; isExact: boolean } {
-  const exactText = number.exact && formatPlainText(number.exact);
-  if (exactText && exactText.length <= MAX_EXACT_LENGTH) return { text: exactText, isExact: true };
-  return { text: formatPlainText(number.decimal), isExact: number.isDecimalExact };
+  const { operator, operand } = getShortForm(number);
+  return { text: formatPlainText(operand), isExact: operator === '=' };
 }
 
 /** Formats `(π/3, √3)`, or `≈ (1, 0.841471)` if a coordinate is rounded. */
@@ -97,4 +102,10 @@ export function formatCoordinates(x: DisplayNumber, y: DisplayNumber): string {
   const coordinates = [x, y].map(formatShortNumber);
   const text = `(${coordinates.map((coordinate) => coordinate.text).join(', ')})`;
   return coordinates.every((coordinate) => coordinate.isExact) ? text : `≈ ${text}`;
+}
+
+/** Formats `x = π/2`, or `x ≈ 1.570796` if the number is rounded. */
+export function formatShortRelation(variable: VariableName, number: DisplayNumber): string {
+  const { operator, operand } = getShortForm(number);
+  return `${variable} ${operator} ${formatPlainText(operand)}`;
 }

@@ -40,7 +40,7 @@ export function layoutPreviewCurve(
   // The preview has no caption that could name the origin of relative labels.
   const labels = axes.origins.x ? [] : axes.labels;
   const layout = layoutGraph({ ...axes, labels }, trigFunction, getUnscaledFunction(trigFunction));
-  return { ...layout, zeros: [], extrema: [] };
+  return { ...layout, zeros: [], extrema: [], midlineY: null };
 }
 
 /** Lays out the curve with its point or its shaded period. */

@@ -11,7 +11,7 @@ import {
   MARKER_RADIUS,
 } from './graph-layout';
 import { getReciprocalFunction } from './guide-function';
-import { type Canvas, formatCoordinates, formatShortNumber, type Label, placeLabel } from './label';
+import { type Canvas, formatCoordinates, formatShortRelation, type Label, placeLabel } from './label';
 import type { AxisRange } from './viewport';
 import { computeRatio } from '../functions/function-table';
 import { getPeriod, type TrigFunction } from '../functions/trig-function';
@@ -25,7 +25,7 @@ const Y_PADDING = { x: 0.36, step: 0.16 };
 
 // In pixels.
 const LABEL_PADDING = { horizontal: 9, vertical: 5 };
-const LABEL_GAPS = [14, 30, 50, 75, 100];
+const LABEL_GAPS = [14, 24, 36, 50, 66, 86, 110, 140];
 const EDGE_MARGIN = 4;
 
 function layoutCurve(
@@ -41,9 +41,8 @@ function layoutCurve(
 }
 
 function formatMarkerText({ displayX, evaluation }: PointResult): string {
-  if (evaluation.kind !== 'pole') return formatCoordinates(displayX, evaluation.value);
-  const { text, isExact } = formatShortNumber(displayX);
-  return `x ${isExact ? '=' : '≈'} ${text}`;
+  if (evaluation.kind === 'pole') return formatShortRelation('x', displayX);
+  return formatCoordinates(displayX, evaluation.value);
 }
 
 function placeMarkerLabel(canvas: Canvas, layout: GraphLayout, marker: Marker, text: string): Label | null {

@@ -77,7 +77,7 @@ function listRoundSteps(unit: TickUnit, minStep: number): PiPolynomial[] {
   );
   if (customarySteps.length === 0) return decimalSteps;
   return [
-    ...decimalSteps.filter((step) => step.toNumber() < Math.min(...customarySizes) / 2),
+    ...decimalSteps.filter((step) => step.toNumber() <= Math.min(...customarySizes) / 2),
     ...customarySteps,
     ...decimalSteps.filter((step) => step.toNumber() > Math.max(...customarySizes)),
   ];

@@ -43,3 +43,7 @@ export function zoomRange(range: AxisRange, scale: number, focusFraction: number
   const span = range.span / scale;
   return { center: getValueAtOffset(range, focusFraction * (range.span - span)), span };
 }
+
+export function isInRange(range: AxisRange, value: PiPolynomial): boolean {
+  return Math.abs(getCenterOffset(range, value)) <= range.span / 2;
+}

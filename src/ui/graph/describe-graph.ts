@@ -2,9 +2,6 @@ import { type TFunction } from 'i18next';
 
 import { formatSpokenText } from '@/i18n/format-spoken-text';
 import { buildValueChain, getPrimaryForm } from '@/math/expression/display-number';
-import { formatPlainText } from '@/math/expression/format-plain-text';
-import { buildAngle, buildExact } from '@/math/expression/number-builders';
-import { ORIGIN_SYMBOLS } from '@/math/plot/axes-layout';
 import { type GraphLayout } from '@/math/plot/graph-layout';
 import { type Solution } from '@/math/solution/solution';
 
@@ -30,23 +27,4 @@ export function describeResultGraph(t: TFunction, solution: Solution, layout: Gr
   if (layout.extrema.length > 0) sentences.push(t('graph.description.extrema'));
   if (layout.poleXs.length > 0) sentences.push(t('graph.description.poles'));
   return sentences.join(' ');
-}
-
-/** Returns a note for each axis whose labels are distances from a named origin. */
-export function listOriginNotes(
-  t: TFunction,
-  { trigFunction, result }: Solution,
-  { axes }: GraphLayout,
-): string[] {
-  const { x, y } = axes.origins;
-  const xNotation = result.mode === 'x' ? result.xNotation : 'fraction';
-  const expressions = {
-    x: x && buildAngle(x, trigFunction.angleUnit, xNotation),
-    y: y && buildExact(y, trigFunction.notations.d),
-  };
-  return (['x', 'y'] as const).flatMap((axis) => {
-    const expression = expressions[axis];
-    if (!expression) return [];
-    return t('graph.originNote', { axis, symbol: ORIGIN_SYMBOLS[axis], value: formatPlainText(expression) });
-  });
 }

@@ -7,6 +7,8 @@ import { formatArrowhead, formatCircles } from '@/math/plot/svg-path';
 
 import { useColors } from '../theme/theme-context';
 
+export const HANDLE_RADIUS = 15;
+const HANDLE_OPACITY = 0.22;
 const RING_WIDTH = 2;
 
 export function ZeroDots({ centers }: { centers: Point[] }): ReactElement {
@@ -30,6 +32,22 @@ export function PointDot({ center }: { center: Point }): ReactElement {
       stroke={colors.surface}
       strokeWidth={RING_WIDTH}
     />
+  );
+}
+
+/** A point that can be dragged. */
+export function PointHandle({ center }: { center: Point }): ReactElement {
+  return (
+    <>
+      <Circle
+        cx={center.x}
+        cy={center.y}
+        r={HANDLE_RADIUS}
+        fill={useColors().accent}
+        fillOpacity={HANDLE_OPACITY}
+      />
+      <PointDot center={center} />
+    </>
   );
 }
 

@@ -8,6 +8,3 @@ export const DASHED_STROKE = { strokeWidth: 1.25, strokeDasharray: [5, 4] } as c
 export const MIDLINE_STROKE = { strokeWidth: 1, strokeDasharray: [8, 3, 2, 3] } as const;
 export const AREA_OPACITY = 0.1;
 export const PERIOD_BAND_OPACITY = 0.09;
-/** The halo that marks a point as draggable. */
-export const HANDLE_RADIUS = 15;
-export const HANDLE_OPACITY = 0.22;

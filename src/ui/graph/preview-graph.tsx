@@ -12,7 +12,8 @@ import { type Canvas } from '@/math/plot/label';
 import { layoutPreviewCurve, layoutPreviewGraph } from '@/math/plot/preview-layout';
 
 import { PathGraph } from './path-graph';
-import { useCanvas, useMeasuredSize } from './use-canvas';
+import { useCanvas } from './use-canvas';
+import { useMeasuredSize } from './use-measured-size';
 
 const DIMMED_OPACITY = 0.3;
 /** A lower box stays empty. */

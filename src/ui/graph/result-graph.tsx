@@ -8,13 +8,13 @@ import { layoutResultGraph } from '@/math/plot/result-layout';
 import { type Solution } from '@/math/solution/solution';
 
 import { ChartCurve } from './chart-curve';
-import { describeResultGraph, listOriginNotes } from './describe-graph';
+import { describeResultGraph } from './describe-graph';
 import { ExploreButton } from './explore-button';
 import { GraphBackdrop } from './graph-backdrop';
 import { GraphLegend } from './graph-legend';
 import { GraphOverlay } from './graph-overlay';
-import { useCanvas, useMeasuredSize } from './use-canvas';
-import { AppText } from '../app-text';
+import { OriginNotes } from './origin-notes';
+import { useCanvas } from './use-canvas';
 import { Card } from '../card';
 import { SPACING } from '../theme/metrics';
 import { useColumnWidth } from '../use-column-width';
@@ -30,20 +30,14 @@ interface ResultGraphProps {
 
 export function ResultGraph({ solution, onExplore }: ResultGraphProps): ReactElement {
   const { t } = useTranslation();
-  const { size, onLayout } = useMeasuredSize({ width: useColumnWidth(), height: MIN_HEIGHT });
-  const height = clampValue(Math.round(HEIGHT_TO_WIDTH_RATIO * size.width), MIN_HEIGHT, MAX_HEIGHT);
-  const canvas = useCanvas({ width: size.width, height }, 'graph');
+  const width = useColumnWidth();
+  const height = clampValue(Math.round(HEIGHT_TO_WIDTH_RATIO * width), MIN_HEIGHT, MAX_HEIGHT);
+  const canvas = useCanvas({ width, height }, 'graph');
   const layout = useMemo(() => layoutResultGraph(canvas, solution), [canvas, solution]);
 
   return (
     <Card style={styles.card}>
-      <View
-        accessible
-        role="img"
-        aria-label={describeResultGraph(t, solution, layout)}
-        onLayout={onLayout}
-        style={{ height }}
-      >
+      <View accessible role="img" aria-label={describeResultGraph(t, solution, layout)} style={{ height }}>
         <View aria-hidden style={styles.layer}>
           <Svg {...canvas.size}>
             <GraphBackdrop layout={layout} fontSize={canvas.fontSize} />
@@ -56,11 +50,7 @@ export function ResultGraph({ solution, onExplore }: ResultGraphProps): ReactEle
           </Svg>
         </View>
       </View>
-      {listOriginNotes(t, solution, layout).map((note) => (
-        <AppText key={note} variant="caption" color="textMuted" style={styles.note}>
-          {note}
-        </AppText>
-      ))}
+      <OriginNotes origins={layout.axes.origins} angleUnit={solution.trigFunction.angleUnit} />
       <View style={styles.footer}>
         <GraphLegend layout={layout} fn={solution.trigFunction.fn} />
         <ExploreButton onPress={onExplore} />
@@ -72,6 +62,5 @@ export function ResultGraph({ solution, onExplore }: ResultGraphProps): ReactEle
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.xs },
   layer: { position: 'absolute', pointerEvents: 'none' },
-  note: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
-  footer: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md, paddingRight: SPACING.md },
+  footer: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.md },
 });

@@ -4,21 +4,25 @@ import { Circle, Path, Svg } from 'react-native-svg';
 import { type Evaluation } from '@/math/functions/evaluate-function';
 import { type AngleUnit } from '@/math/numbers/angle-unit';
 import { layoutCircleLabels } from '@/math/plot/circle-labels';
-import { type AngleFigure, type CircleFrame, layoutAngleFigure } from '@/math/plot/circle-layout';
+import {
+  type AngleFigure,
+  type CircleFrame,
+  layoutAngleFigure,
+  STANDARD_POINT_RADIUS,
+} from '@/math/plot/circle-layout';
 import { movePoint } from '@/math/plot/geometry';
 import { formatArrowhead, formatCircles, formatPolylines } from '@/math/plot/svg-path';
 
 import { PlotLabel } from '../graph/plot-label';
-import { PointDot } from '../graph/plot-markers';
-import { AREA_OPACITY, DASHED_STROKE, HANDLE_OPACITY, HANDLE_RADIUS } from '../graph/plot-style';
+import { PointDot, PointHandle } from '../graph/plot-markers';
+import { AREA_OPACITY, DASHED_STROKE } from '../graph/plot-style';
 import { type TextCanvas } from '../graph/use-canvas';
 import { useColors } from '../theme/theme-context';
 
-const STANDARD_POINT_RADIUS = 2;
 const SEGMENT_STROKE_WIDTH = 4;
 const ARROWHEAD_LENGTH = 13;
 
-interface CircleFigureProps {
+export interface CircleFigureProps {
   canvas: TextCanvas;
   frame: CircleFrame;
   evaluation: Evaluation;
@@ -91,16 +95,7 @@ export function CircleFigure({
         strokeLinecap="round"
       />
       {segment && <ValueSegment {...segment} />}
-      {isDraggable && (
-        <Circle
-          cx={point.x}
-          cy={point.y}
-          r={HANDLE_RADIUS}
-          fill={colors.accent}
-          fillOpacity={HANDLE_OPACITY}
-        />
-      )}
-      <PointDot center={point} />
+      {isDraggable ? <PointHandle center={point} /> : <PointDot center={point} />}
       {labels.axes.map((label) => (
         <PlotLabel key={label.text} label={label} fontSize={fontSize} color={colors.textMuted} />
       ))}

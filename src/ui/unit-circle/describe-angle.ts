@@ -9,12 +9,11 @@ import { computeRatio } from '@/math/functions/function-table';
 import { type TrigFunction } from '@/math/functions/trig-function';
 import { type AngleUnit, convertDegrees } from '@/math/numbers/angle-unit';
 import { createDisplayAngle } from '@/math/plot/circle-labels';
-import { formatShortNumber } from '@/math/plot/label';
+import { formatShortRelation } from '@/math/plot/label';
 
-/** Formats `−π/6 (−30°)`, `40°` or `about 0.716815`. */
-function formatAngle(t: TFunction, reduction: AngleReduction, angleUnit: AngleUnit): string {
-  const { text, isExact } = formatShortNumber(createDisplayAngle(reduction, angleUnit));
-  if (!isExact) return t('unitCircle.roundedAngle', { angle: text });
+/** Formats `θ = −π/6 (−30°)`, `θ = 40°` or `θ ≈ 0.716815`. */
+function formatAngle(reduction: AngleReduction, angleUnit: AngleUnit): string {
+  const text = formatShortRelation('θ', createDisplayAngle(reduction, angleUnit)).replaceAll(' ', '\u00A0');
   if (angleUnit === 'degrees' || !reduction.standardDegrees) return text;
   const degrees = buildAngle(convertDegrees(reduction.standardDegrees, 'degrees'), 'degrees');
   return `${text} (${formatPlainText(degrees)})`;
@@ -26,7 +25,7 @@ export function describeAngle(
   { fn, angleUnit }: TrigFunction,
   { kind, reduction }: Evaluation,
 ): string {
-  const values = { angle: formatAngle(t, reduction, angleUnit), fn: t(`common.functionNames.${fn}`) };
+  const values = { angle: formatAngle(reduction, angleUnit), fn: t(`common.functionNames.${fn}`) };
   if (kind === 'pole') return t('unitCircle.atPole', values);
   const ratio = computeRatio(fn, reduction.sine, reduction.cosine);
   if (reduction.quadrant === null) return t('unitCircle.onAxis', { ...values, value: formatDecimal(ratio) });

@@ -11,19 +11,18 @@ import { evaluateAtAngle, type Evaluation } from '@/math/functions/evaluate-func
 import { FUNCTION_TABLE } from '@/math/functions/function-table';
 import { convertDegrees } from '@/math/numbers/angle-unit';
 import { createDisplayAngle } from '@/math/plot/circle-labels';
-import { type CircleSpacing, layoutCircleFrame } from '@/math/plot/circle-layout';
-import { isBounded } from '@/math/plot/fit-viewport';
+import { type CircleSpacing, layoutCircleFrame, needsTallFrame } from '@/math/plot/circle-layout';
 import { type Solution } from '@/math/solution/solution';
 
 import { CircleFigure } from './circle-figure';
 import { describeAngle } from './describe-angle';
 import { AppText } from '../app-text';
 import { Card } from '../card';
-import { useCanvas, useMeasuredSize } from '../graph/use-canvas';
+import { useCanvas } from '../graph/use-canvas';
 import { SPACING } from '../theme/metrics';
 import { useColumnWidth } from '../use-column-width';
 
-const HEIGHT = { bounded: 272, unbounded: 328 };
+const HEIGHT = { regular: 272, tall: 328 };
 /** 2 is the largest value at a standard angle. */
 const CIRCLE_SPACING: CircleSpacing = { margin: { width: 56, height: 38 }, maxValue: 2.05 };
 /** Step mode has no angle of its own. */
@@ -47,9 +46,8 @@ function explainFigure(t: TFunction, { trigFunction, result }: Solution, evaluat
 export const UnitCircle = memo(function UnitCircle({ solution }: { solution: Solution }): ReactElement {
   const { t } = useTranslation();
   const { fn, angleUnit } = solution.trigFunction;
-  const height = isBounded(solution.trigFunction) ? HEIGHT.bounded : HEIGHT.unbounded;
-  const { size, onLayout } = useMeasuredSize({ width: useColumnWidth() - 2 * SPACING.sm, height });
-  const canvas = useCanvas({ width: size.width, height }, 'circle');
+  const height = needsTallFrame(fn) ? HEIGHT.tall : HEIGHT.regular;
+  const canvas = useCanvas({ width: useColumnWidth() - 2 * SPACING.sm, height }, 'circle');
   const evaluation = getShownEvaluation(solution);
   const angle = buildValueChain(SYMBOLS.theta, createDisplayAngle(evaluation.reduction, angleUnit));
 
@@ -59,7 +57,6 @@ export const UnitCircle = memo(function UnitCircle({ solution }: { solution: Sol
         accessible
         role="img"
         aria-label={t('unitCircle.description', { angle: formatSpokenText(t, angle) })}
-        onLayout={onLayout}
       >
         <CircleFigure
           canvas={canvas}
