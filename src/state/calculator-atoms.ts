@@ -7,7 +7,7 @@ import { type FieldErrors } from '@/math/input/validate-inputs';
 /** The inputs that only "More options" can change. A reciprocal function in `fn` is an option too. */
 const OPTION_KEYS = ['cText', 'dText', 'shiftForm', 'angleUnit'] as const;
 
-function hasOptionInEffect(inputs: CalculatorInputs): boolean {
+export function hasOptionInEffect(inputs: CalculatorInputs): boolean {
   const isReciprocal = FUNCTION_TABLE[inputs.fn].reciprocalOf !== null;
   return isReciprocal || OPTION_KEYS.some((key) => inputs[key] !== EMPTY_INPUTS[key]);
 }

@@ -1,8 +1,10 @@
 export { about } from './about';
 export { calculator } from './calculator';
 export { common } from './common';
+export { explore } from './explore';
 export { graph } from './graph';
 export { history } from './history';
+export { invalidLink } from './invalid-link';
 export { menu } from './menu';
 export { proofs } from './proofs';
 export { recovery } from './recovery';

@@ -1,0 +1,31 @@
+import { type ComponentPropsWithRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface AdjustableViewProps extends ComponentPropsWithRef<typeof View> {
+  /** The accessible name. */
+  label: string;
+  valueText: string;
+  onAdjust: (direction: 1 | -1) => void;
+}
+
+/** A view whose value a screen reader steps through with its swipe up and swipe down gestures. */
+export function AdjustableView({
+  label,
+  valueText,
+  onAdjust,
+  ...viewProps
+}: AdjustableViewProps): ReactElement {
+  return (
+    <View
+      {...viewProps}
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={ADJUSTMENT_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => onAdjust(nativeEvent.actionName === 'increment' ? 1 : -1)}
+    />
+  );
+}

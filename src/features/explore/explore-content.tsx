@@ -1,0 +1,82 @@
+import { atom, useAtomValue, useSetAtom } from 'jotai';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type ParameterName } from '@/math/functions/trig-function';
+import { type CalculatorInputs } from '@/math/input/calculator-inputs';
+import { type ValidatedInputs } from '@/math/input/validate-inputs';
+import { areOptionsOpenAtom, hasOptionInEffect } from '@/state/calculator-atoms';
+import { Screen } from '@/ui/screen';
+import { ScreenHeader } from '@/ui/screen-header';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme/metrics';
+import { PaneWidthContext, useSafeAreaWidth } from '@/ui/use-column-width';
+
+import { ControlPanel } from './control-panel';
+import { createExploreState, stopPlayback } from './explore-state';
+import { ExploreAtomContext } from './explore-store';
+import { PlayButton } from './play-button';
+import { PlotCard } from './plot-card';
+import { Readout } from './readout';
+
+const SIDE_PANEL_WIDTH = 272;
+/** In a lower landscape window, the circle is beside the graph. */
+const MIN_STACKED_WINDOW_HEIGHT = 560;
+/** The least height in portrait, and width in landscape, of the readout and the plots. */
+const MIN_PLOT_PANE_SIZE = 330;
+
+interface ExploreContentProps {
+  inputs: CalculatorInputs;
+  validatedInputs: ValidatedInputs;
+}
+
+/** The plots are outside every scroll view, so their gestures never compete with scrolling. */
+export function ExploreContent({ inputs, validatedInputs }: ExploreContentProps): ReactElement {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const safeAreaWidth = useSafeAreaWidth();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
+  const [stateAtom] = useState(() => atom(createExploreState(inputs, validatedInputs)));
+  const updateState = useSetAtom(stateAtom);
+  const hasShiftSliders = useAtomValue(areOptionsOpenAtom) || hasOptionInEffect(inputs);
+  const [parameterNames] = useState<ParameterName[]>(hasShiftSliders ? ['a', 'b', 'c', 'd'] : ['a', 'b']);
+  const isLandscape = width > height;
+
+  return (
+    <ExploreAtomContext value={stateAtom}>
+      <Screen>
+        <ScreenHeader title={t('explore.title')} leadingButton="back">
+          <PlayButton />
+        </ScreenHeader>
+        <View
+          onTouchStart={() => updateState(stopPlayback)}
+          style={[styles.body, isLandscape ? styles.landscapeBody : styles.portraitBody, { paddingBottom }]}
+        >
+          <PaneWidthContext value={isLandscape ? safeAreaWidth - SIDE_PANEL_WIDTH - SPACING.sm : null}>
+            <View style={styles.plotPane}>
+              <Readout />
+              <PlotCard
+                fn={inputs.fn}
+                angleUnit={inputs.angleUnit}
+                isSideBySide={isLandscape && height < MIN_STACKED_WINDOW_HEIGHT}
+              />
+            </View>
+          </PaneWidthContext>
+          <View style={[styles.controlPane, isLandscape && styles.sidePanel]}>
+            <ControlPanel parameterNames={parameterNames} />
+          </View>
+        </View>
+      </Screen>
+    </ExploreAtomContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  portraitBody: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  landscapeBody: { flexDirection: 'row' },
+  plotPane: { flexGrow: 1, flexBasis: MIN_PLOT_PANE_SIZE },
+  controlPane: { flexShrink: 1, gap: SPACING.sm },
+  sidePanel: { width: SIDE_PANEL_WIDTH },
+});

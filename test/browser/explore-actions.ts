@@ -1,0 +1,42 @@
+import { type Locator, type Page } from '@playwright/test';
+
+/** A position in fractions of an element's width and height. */
+type RelativePoint = [x: number, y: number];
+
+interface FingerPath {
+  from: RelativePoint;
+  to: RelativePoint;
+}
+
+export function getGraph(page: Page): Locator {
+  return page.getByRole('slider', { name: 'Point on the graph' });
+}
+
+export function getCircle(page: Page): Locator {
+  return page.getByRole('img', { name: /^Unit circle/ });
+}
+
+export async function openExplore(page: Page, inputs: Record<string, string> = {}): Promise<void> {
+  await page.goto(`/explore?${new URLSearchParams(inputs)}`);
+  // The trial action waits until the layout is stable.
+  await getGraph(page).tap({ trial: true });
+}
+
+/** Moves one finger along each path at the same time, in `stepCount` touch events. */
+export async function dragFingers(element: Locator, paths: FingerPath[], stepCount = 10): Promise<void> {
+  const box = await element.boundingBox();
+  if (!box) throw new Error(`element must be visible, received ${element}`);
+  const devTools = await element.page().context().newCDPSession(element.page());
+  for (let step = 0; step <= stepCount; step += 1) {
+    const touchPoints = paths.map(({ from, to }, id) => ({
+      id,
+      x: box.x + box.width * (from[0] + ((to[0] - from[0]) * step) / stepCount),
+      y: box.y + box.height * (from[1] + ((to[1] - from[1]) * step) / stepCount),
+    }));
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
