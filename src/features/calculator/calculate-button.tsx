@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { type ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,7 +9,7 @@ import { RADIUS, SPACING } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme-context';
 import { Touchable } from '@/ui/touchable';
 
-import { useCalculate } from './use-calculate';
+import { CalculateContext } from './calculate-context';
 
 const BUTTON_SIZE = 64;
 const AD_BANNER_HEIGHT = 50;
@@ -26,7 +26,7 @@ export function CalculateButton(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const calculate = useCalculate();
+  const calculate = useContext(CalculateContext);
 
   return (
     <Touchable

@@ -2,14 +2,17 @@ import { useAtomValue } from 'jotai';
 import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSubmitCalculation } from '@/state/use-submit-calculation';
 import { Screen } from '@/ui/screen';
 import { AccentProvider } from '@/ui/theme/theme-context';
 
 import { CalculateButton } from './calculate-button';
+import { CalculateContext } from './calculate-context';
 import { COMPONENT_BY_ARRANGEMENT } from './calculator-arrangements';
 import { functionNameAtom, isKeypadOpenAtom } from './editing/field-atoms';
 import { useKeypadDismissal } from './keypad/use-keypad-dismissal';
 import { MAX_CALCULATOR_WIDTH, useCalculatorLayout } from './use-calculator-layout';
+import { useValidatedAction } from './use-validated-action';
 
 interface CalculatorScreenProps {
   /** Shown at the bottom edge while the keypad is closed. It applies the bottom inset. */
@@ -20,14 +23,17 @@ export function CalculatorScreen({ adBanner }: CalculatorScreenProps): ReactElem
   const fn = useAtomValue(functionNameAtom);
   const isKeypadOpen = useAtomValue(isKeypadOpenAtom);
   const ArrangedContent = COMPONENT_BY_ARRANGEMENT[useCalculatorLayout().arrangement];
+  const calculate = useValidatedAction(useSubmitCalculation());
   useKeypadDismissal();
 
   return (
     <AccentProvider fn={fn}>
       <Screen>
         <View style={styles.body}>
-          <ArrangedContent isKeypadOpen={isKeypadOpen} />
-          {!isKeypadOpen && <CalculateButton />}
+          <CalculateContext value={calculate}>
+            <ArrangedContent isKeypadOpen={isKeypadOpen} />
+            {!isKeypadOpen && <CalculateButton />}
+          </CalculateContext>
           {/* The banner stays mounted, because each mount requests a new ad. */}
           <View aria-hidden={isKeypadOpen} style={isKeypadOpen && styles.collapsed}>
             {adBanner}

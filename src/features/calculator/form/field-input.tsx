@@ -1,13 +1,13 @@
 import { useSetAtom } from 'jotai';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useContext, useEffect, useRef } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { type FieldName } from '@/math/input/calculator-inputs';
 import { useColors } from '@/ui/theme/theme-context';
 
+import { CalculateContext } from '../calculate-context';
 import { reportNativeSelectionAtom, setFieldTextAtom } from '../editing/editing-atoms';
 import { activeFieldAtom } from '../editing/field-atoms';
-import { useCalculate } from '../use-calculate';
 
 interface FieldInputProps extends TextInputProps {
   field: FieldName;
@@ -21,7 +21,7 @@ export function FieldInput({ field, isActive, selection, ...inputProps }: FieldI
   const setActiveField = useSetAtom(activeFieldAtom);
   const setFieldText = useSetAtom(setFieldTextAtom);
   const reportNativeSelection = useSetAtom(reportNativeSelectionAtom);
-  const calculate = useCalculate();
+  const calculate = useContext(CalculateContext);
 
   // Every key press changes `selection`, so the input also regains a focus that has moved to a key.
   useEffect(() => {

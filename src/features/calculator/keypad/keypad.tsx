@@ -4,7 +4,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Delete from 'lucide-react-native/icons/delete';
-import { type ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,7 @@ import { RADIUS, SPACING } from '@/ui/theme/metrics';
 
 import { Key } from './key';
 import { RepeatingKey } from './repeating-key';
+import { CalculateContext } from '../calculate-context';
 import { activateNextFieldAtom, applyKeypadEditAtom } from '../editing/editing-atoms';
 import { closeKeypadAtom } from '../editing/field-atoms';
 import {
@@ -23,7 +24,6 @@ import {
   moveCaretRight,
   replaceSelection,
 } from '../editing/text-edits';
-import { useCalculate } from '../use-calculate';
 import { useCalculatorLayout } from '../use-calculator-layout';
 
 /** It only writes atoms, so a key press does not render it again. */
@@ -35,7 +35,7 @@ export function Keypad(): ReactElement {
   const applyEdit = useSetAtom(applyKeypadEditAtom);
   const activateNextField = useSetAtom(activateNextFieldAtom);
   const closeKeypad = useSetAtom(closeKeypadAtom);
-  const calculate = useCalculate();
+  const calculate = useContext(CalculateContext);
 
   const rowStyle = [styles.row, { minHeight: keyRowHeight }];
   const insertText = (text: string): void => applyEdit((current) => replaceSelection(current, text));

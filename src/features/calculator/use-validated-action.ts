@@ -1,11 +1,12 @@
 import { type TFunction } from 'i18next';
 import { useStore } from 'jotai';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
+import { type CalculatorInputs } from '@/math/input/calculator-inputs';
 import { validateInputs } from '@/math/input/validate-inputs';
 import { calculatorInputsAtom } from '@/state/calculator-atoms';
-import { useSubmitCalculation } from '@/state/use-submit-calculation';
 import { playErrorHaptic } from '@/ui/haptics';
 
 import { showFieldErrorsAtom } from './editing/editing-atoms';
@@ -23,23 +24,22 @@ function announceErrors(t: TFunction, errors: VisibleError[]): void {
 }
 
 /**
- * Returns the check mark's action, which submits a valid form or flags every invalid field. It reads the
- * form when it runs, so the calling component does not render when a text changes.
+ * Returns a callback that passes a valid form to `onValid`, or flags every invalid field. It reads the form
+ * when it runs, so the calling component does not render when a text changes.
  */
-export function useCalculate(): () => void {
+export function useValidatedAction(onValid: (inputs: CalculatorInputs) => void): () => void {
   const { t } = useTranslation();
   const store = useStore();
-  const submitCalculation = useSubmitCalculation();
 
-  return () => {
+  return useCallback(() => {
     const inputs = store.get(calculatorInputsAtom);
     const validation = validateInputs(inputs);
     if (validation.isValid) {
-      submitCalculation(inputs);
+      onValid(inputs);
       return;
     }
     store.set(showFieldErrorsAtom, validation.errors);
     playErrorHaptic();
     announceErrors(t, store.get(visibleErrorsAtom));
-  };
+  }, [onValid, store, t]);
 }
