@@ -18,7 +18,7 @@ const AD_BANNER_HEIGHT = 50;
 const BOTTOM_OFFSET = AD_BANNER_HEIGHT + SPACING.xl;
 
 /** Bottom padding that lets content scroll clear of the button. */
-export const CALCULATE_BUTTON_CLEARANCE = BOTTOM_OFFSET + BUTTON_SIZE + SPACING.sm;
+export const CALCULATE_BUTTON_CLEARANCE = BOTTOM_OFFSET + BUTTON_SIZE;
 
 /** The floating check mark that is shown while the keypad is closed. */
 export function CalculateButton(): ReactElement {

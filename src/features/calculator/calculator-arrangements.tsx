@@ -1,8 +1,9 @@
 import { type ComponentType, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING } from '@/ui/theme/metrics';
+import { Card } from '@/ui/card';
+import { SPACING } from '@/ui/theme/metrics';
 
 import { CALCULATE_BUTTON_CLEARANCE } from './calculate-button';
 import { CalculatorHeader } from './calculator-header';
@@ -14,30 +15,38 @@ import { CurvePreview } from './preview/curve-preview';
 import { FormulaPreview } from './preview/formula-preview';
 import { type Arrangement, useCalculatorLayout } from './use-calculator-layout';
 
-/** The curve's card starts behind the formula's rounded corners, so that the two look like one card. */
-const CARD_OVERLAP = RADIUS.card;
-
-/** Fits the form with its options open. */
-const TABLET_PANES_HEIGHT = 430;
-
 interface ArrangementProps {
   isKeypadOpen: boolean;
 }
 
-/** The formula stays outside the scroll view, so it is visible above whichever field is being edited. */
-function PortraitArrangement({ isKeypadOpen }: ArrangementProps): ReactElement {
+/** The preview stays outside the scroll view, so it is visible above whichever field is being edited. */
+function PreviewCard({ showsCurve }: { showsCurve: boolean }): ReactElement {
   const { curveHeight } = useCalculatorLayout();
+  return (
+    <Card style={styles.previewCard}>
+      <FormulaPreview />
+      {showsCurve && (
+        <View style={{ height: curveHeight }}>
+          <CurvePreview />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function PortraitArrangement({ isKeypadOpen }: ArrangementProps): ReactElement {
+  const { canShowCurveWithKeypad } = useCalculatorLayout();
   return (
     <>
       <CalculatorHeader />
-      <FormulaPreview style={styles.formula} />
-      <FormScrollView
-        topOverlap={CARD_OVERLAP}
-        contentStyle={[styles.column, !isKeypadOpen && styles.buttonClearance]}
-      >
-        <CurvePreview style={[styles.joinedCurve, { height: CARD_OVERLAP + curveHeight }]} />
+      <PreviewCard showsCurve={canShowCurveWithKeypad || !isKeypadOpen} />
+      <FormScrollView>
         <CalculatorForm />
-        {!isKeypadOpen && <ExplanationCard />}
+        {!isKeypadOpen && (
+          <View style={styles.buttonClearance}>
+            <ExplanationCard />
+          </View>
+        )}
       </FormScrollView>
       <KeypadPanel isOpen={isKeypadOpen} />
     </>
@@ -47,18 +56,22 @@ function PortraitArrangement({ isKeypadOpen }: ArrangementProps): ReactElement {
 function LandscapeArrangement({ isKeypadOpen }: ArrangementProps): ReactElement {
   const { keypadPaneWidth } = useCalculatorLayout();
   const insets = useSafeAreaInsets();
+  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const heightAboveButton = safeHeight - CALCULATE_BUTTON_CLEARANCE - 2 * SPACING.sm;
   return (
-    <View style={[styles.panes, styles.flexible]}>
+    <View style={styles.panes}>
       <View style={[styles.flexible, isKeypadOpen && { paddingBottom: insets.bottom }]}>
         <CalculatorHeader />
-        <FormulaPreview style={styles.formula} />
-        <FormScrollView topOverlap={CARD_OVERLAP} contentStyle={[styles.column, styles.landscapeForm]}>
+        <PreviewCard showsCurve={false} />
+        <FormScrollView>
           <CalculatorForm />
           <ExplanationCard />
         </FormScrollView>
       </View>
       <View style={{ width: keypadPaneWidth }}>
-        <CurvePreview style={styles.landscapeCurve} />
+        <Card style={[styles.landscapeCurve, { maxHeight: heightAboveButton }]}>
+          <CurvePreview />
+        </Card>
         <KeypadPanel isOpen={isKeypadOpen} />
       </View>
     </View>
@@ -70,16 +83,15 @@ function TabletArrangement({ isKeypadOpen }: ArrangementProps): ReactElement {
   return (
     <>
       <CalculatorHeader />
-      <FormulaPreview style={styles.formula} />
-      <CurvePreview style={[styles.joinedCurve, styles.tabletCurve]} />
+      <PreviewCard showsCurve />
       <View style={[styles.panes, styles.tabletPanes]}>
         <View style={styles.flexible}>
-          <FormScrollView topOverlap={0} contentStyle={styles.column}>
+          <FormScrollView>
             <CalculatorForm />
           </FormScrollView>
         </View>
         <View style={{ width: keypadPaneWidth }}>
-          <ScrollView contentContainerStyle={styles.tabletExplanation}>
+          <ScrollView>
             <ExplanationCard />
           </ScrollView>
           <KeypadPanel isOpen={isKeypadOpen} />
@@ -97,14 +109,9 @@ export const COMPONENT_BY_ARRANGEMENT: Record<Arrangement, ComponentType<Arrange
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
-  panes: { flexDirection: 'row' },
-  column: { paddingHorizontal: SPACING.lg },
+  panes: { flex: 1, flexDirection: 'row' },
+  previewCard: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
   buttonClearance: { paddingBottom: CALCULATE_BUTTON_CLEARANCE },
-  formula: { zIndex: 1, marginHorizontal: SPACING.lg },
-  joinedCurve: { paddingTop: CARD_OVERLAP, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  landscapeForm: { paddingTop: CARD_OVERLAP, paddingBottom: SPACING.md },
   landscapeCurve: { flex: 1, marginVertical: SPACING.sm },
-  tabletCurve: { flex: 1, marginTop: -CARD_OVERLAP, marginHorizontal: SPACING.lg },
-  tabletPanes: { height: TABLET_PANES_HEIGHT, paddingRight: SPACING.lg },
-  tabletExplanation: { paddingVertical: SPACING.md },
+  tabletPanes: { paddingRight: SPACING.lg },
 });

@@ -36,6 +36,7 @@ export function ExplanationCard(): ReactElement {
 const useStyles = createStylesHook((colors) => ({
   card: {
     gap: SPACING.xs,
+    marginBottom: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     backgroundColor: colors.accentTint,

@@ -5,8 +5,11 @@ import { SPACING } from '@/ui/theme/metrics';
 
 /** Fits the form of the narrowest phone beside a keypad with 44-point keys. */
 const MIN_TWO_PANE_WIDTH = 568;
-const MIN_TABLET_HEIGHT = 700;
+const MIN_TABLET_HEIGHT = 740;
 const MIN_TALL_WINDOW_HEIGHT = 760;
+const MIN_CURVE_WITH_KEYPAD_HEIGHT = 650;
+/** Fits the header, the formula, the form and the ad banner. */
+const TABLET_HEIGHT_WITHOUT_CURVE = 580;
 const KEYPAD_PANE_WIDTH_RATIO = 0.43;
 
 export const MAX_CALCULATOR_WIDTH = 1024;
@@ -24,8 +27,10 @@ interface CalculatorLayout {
   formulaCardWidth: number;
   /** Applies to the arrangements with two panes. */
   keypadPaneWidth: number;
-  /** Applies to `portrait`; otherwise the curve fills its pane. */
+  /** Does not apply to `landscape`, where the curve fills its pane. */
   curveHeight: number;
+  /** False if the curve would leave no room for the active field and its error. */
+  canShowCurveWithKeypad: boolean;
   keyRowHeight: number;
 }
 
@@ -35,19 +40,21 @@ function selectArrangement(width: number, height: number): Arrangement {
 }
 
 export function useCalculatorLayout(): CalculatorLayout {
-  const { width: windowWidth, height } = useWindowDimensions();
+  const { width: windowWidth, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const width = Math.min(windowWidth - insets.left - insets.right, MAX_CALCULATOR_WIDTH);
   const arrangement = selectArrangement(width, height);
   const keypadPaneWidth = Math.round(width * KEYPAD_PANE_WIDTH_RATIO);
   const formulaPaneWidth = arrangement === 'landscape' ? width - keypadPaneWidth : width;
   const isTall = height >= MIN_TALL_WINDOW_HEIGHT;
+  const phoneCurveHeight = isTall ? 152 : 112;
 
   return {
     arrangement,
     formulaCardWidth: formulaPaneWidth - 2 * SPACING.lg,
     keypadPaneWidth,
-    curveHeight: isTall ? 152 : 112,
+    curveHeight: arrangement === 'tablet' ? height - TABLET_HEIGHT_WITHOUT_CURVE : phoneCurveHeight,
+    canShowCurveWithKeypad: height >= MIN_CURVE_WITH_KEYPAD_HEIGHT * fontScale,
     keyRowHeight: isTall ? 56 : 48,
   };
 }

@@ -11,20 +11,24 @@ import { Touchable } from '../touchable';
 
 interface ExploreButtonProps {
   onPress: () => void;
+  /** Shows the icon without the label. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ExploreButton({ onPress, style }: ExploreButtonProps): ReactElement {
+export function ExploreButton({ onPress, isCompact = false, style }: ExploreButtonProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
   return (
     <Touchable label={t('graph.explore')} onPress={onPress} style={[styles.target, style]}>
-      <View style={styles.pill}>
+      <View style={[styles.pill, isCompact && styles.compactPill]}>
         <SlidersHorizontal size={15} color={colors.accent} />
-        <AppText variant="label" color="accent">
-          {t('graph.explore')}
-        </AppText>
+        {!isCompact && (
+          <AppText variant="label" color="accent">
+            {t('graph.explore')}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
@@ -41,4 +45,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accentTint,
   },
+  compactPill: { paddingHorizontal: 9, paddingVertical: 9 },
 }));

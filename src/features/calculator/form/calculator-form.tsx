@@ -24,7 +24,7 @@ export function CalculatorForm(): ReactElement {
   const closeOptions = useSetAtom(closeOptionsAtom);
 
   return (
-    <View style={styles.form}>
+    <View>
       <View style={styles.controls}>
         <FunctionSelector />
         <SegmentedControl
@@ -64,10 +64,9 @@ export function CalculatorForm(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  form: { paddingTop: SPACING.md },
   controls: { gap: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  hint: { flex: 1, padding: SPACING.xs },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  hint: { flexShrink: 1, padding: SPACING.xs },
   optionsButton: { flexShrink: 1 },
 });

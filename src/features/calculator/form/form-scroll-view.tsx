@@ -8,7 +8,7 @@ import {
   useEffect,
   useRef,
 } from 'react';
-import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACING } from '@/ui/theme/metrics';
@@ -20,15 +20,8 @@ const TARGET_MARGIN = SPACING.sm;
 /** The field named by `scrollTargetFieldAtom` attaches this ref to its outermost view. */
 export const ScrollTargetContext = createContext<Ref<View>>(null);
 
-interface FormScrollViewProps {
-  /** Height in points by which the scroll view extends under the view above it. */
-  topOverlap: number;
-  contentStyle: StyleProp<ViewStyle>;
-  children: ReactNode;
-}
-
 /** Scrolls by the shortest distance that keeps the active or first invalid field and its error in view. */
-export function FormScrollView({ topOverlap, contentStyle, children }: FormScrollViewProps): ReactElement {
+export function FormScrollView({ children }: { children: ReactNode }): ReactElement {
   const targetField = useAtomValue(scrollTargetFieldAtom);
   const visibleErrors = useAtomValue(visibleErrorsAtom);
   const isMotionReduced = useReducedMotion();
@@ -42,11 +35,11 @@ export function FormScrollView({ topOverlap, contentStyle, children }: FormScrol
     if (contentRef.current === null) return;
     targetRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const minOffset = top + height + TARGET_MARGIN - viewportHeightRef.current;
-      const maxOffset = top - TARGET_MARGIN - topOverlap;
+      const maxOffset = top - TARGET_MARGIN;
       const offset = Math.min(Math.max(scrollOffsetRef.current, minOffset), maxOffset);
       scrollViewRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
     });
-  }, [topOverlap, isMotionReduced]);
+  }, [isMotionReduced]);
 
   useEffect(scrollToTarget, [scrollToTarget, targetField, visibleErrors]);
 
@@ -54,8 +47,7 @@ export function FormScrollView({ topOverlap, contentStyle, children }: FormScrol
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="always"
-      bounces={false}
-      overScrollMode="never"
+      alwaysBounceVertical={false}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
         scrollOffsetRef.current = nativeEvent.contentOffset.y;
@@ -65,11 +57,14 @@ export function FormScrollView({ topOverlap, contentStyle, children }: FormScrol
         scrollToTarget();
       }}
       onContentSizeChange={scrollToTarget}
-      style={{ marginTop: -topOverlap }}
     >
-      <View ref={contentRef} style={contentStyle}>
+      <View ref={contentRef} style={styles.content}>
         <ScrollTargetContext value={targetRef}>{children}</ScrollTargetContext>
       </View>
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg },
+});

@@ -104,7 +104,7 @@ const useStyles = createStylesHook((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: 44,
+    minHeight: 38,
     padding: 0,
     color: colors.text,
     outlineStyle: 'solid',

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { AppState, DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { KEY_REPEAT_INTERVAL_MS } from './repeating-key';
+import { emitAppState } from '../../../../test/support/app-state';
 import {
   enterValue,
   getField,
@@ -30,11 +31,6 @@ async function renderWithAmplitude(text: string) {
 
 function emitSelectionChange(field, start: number, end: number) {
   fireEvent(field, 'selectionChange', { nativeEvent: { selection: { start, end } } });
-}
-
-function emitAppStateChange(appState: string) {
-  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
-  act(() => subscriptions.forEach(([, listener]) => listener(appState)));
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -197,7 +193,7 @@ describe('opening and closing', () => {
   test('closes when the app moves to the background', async () => {
     await renderWithAmplitude('2');
 
-    emitAppStateChange('background');
+    await emitAppState('background');
 
     expect(queryKeypad()).toBeNull();
   });

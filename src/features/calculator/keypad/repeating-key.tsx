@@ -1,5 +1,5 @@
 import { useSetAtom } from 'jotai';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import { Key, type KeyProps } from './key';
 import { applyKeypadEditAtom } from '../editing/editing-atoms';
@@ -14,21 +14,23 @@ interface RepeatingKeyProps extends Pick<KeyProps, 'label' | 'content' | 'varian
 /** Applies `edit` once for a tap, and repeatedly from a long press until the key is released. */
 export function RepeatingKey({ edit, ...keyProps }: RepeatingKeyProps): ReactElement {
   const applyEdit = useSetAtom(applyKeypadEditAtom);
-  const [isRepeating, setIsRepeating] = useState(false);
+  const intervalRef = useRef<ReturnType<typeof setInterval>>(undefined);
 
-  useEffect(() => {
-    if (!isRepeating) return;
+  const startRepeating = (): void => {
     applyEdit(edit);
-    const intervalId = setInterval(() => applyEdit(edit), KEY_REPEAT_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, [isRepeating, applyEdit, edit]);
+    intervalRef.current = setInterval(() => applyEdit(edit), KEY_REPEAT_INTERVAL_MS);
+  };
+  const stopRepeating = (): void => clearInterval(intervalRef.current);
+
+  // The keypad can close while the key is held.
+  useEffect(() => stopRepeating, []);
 
   return (
     <Key
       {...keyProps}
       onPress={() => applyEdit(edit)}
-      onLongPress={() => setIsRepeating(true)}
-      onPressOut={() => setIsRepeating(false)}
+      onLongPress={startRepeating}
+      onPressOut={stopRepeating}
     />
   );
 }

@@ -1,57 +1,60 @@
 import { useAtomValue } from 'jotai';
 import { memo, type ReactElement, useDeferredValue } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type CalculatorInputs } from '@/math/input/calculator-inputs';
 import { areOptionsOpenAtom } from '@/state/calculator-atoms';
-import { Card } from '@/ui/card';
-import { Formula } from '@/ui/formula/formula';
-import { SPACING } from '@/ui/theme/metrics';
+import { openInputRoute } from '@/state/input-routes';
+import { ExploreButton } from '@/ui/graph/explore-button';
+import { MIN_TOUCH_TARGET, SPACING } from '@/ui/theme/metrics';
 
+import { FormulaPair } from './formula-pair';
 import { buildFunctionPreview, buildModeValuePreview } from './preview-expressions';
 import { previewInputsAtom } from './preview-inputs-atom';
 import { useCalculatorLayout } from '../use-calculator-layout';
+import { useValidatedAction } from '../use-validated-action';
 
 /** Fits a stacked fraction, so that typing one does not move the form. */
-const MIN_CARD_HEIGHT = 64;
+const MIN_ROW_HEIGHT = 64;
 
-const MODE_VALUE_WIDTH_RATIO = 0.28;
+const LABELED_BUTTON_WIDTH = 104;
+
+/** In a narrower row, or beside the value of x or n, the Explore button shows only its icon. */
+const MIN_LABELED_ROW_WIDTH = 300;
 
 const FormulaRow = memo(function FormulaRow({ inputs }: { inputs: CalculatorInputs }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const { formulaCardWidth } = useCalculatorLayout();
   const areOptionsOpen = useAtomValue(areOptionsOpenAtom);
-  const rowWidth = useCalculatorLayout().formulaCardWidth - 2 * SPACING.lg;
+  const openExplore = useValidatedAction((validInputs) => openInputRoute('/explore', validInputs));
+
+  const functionEquation = buildFunctionPreview(inputs, areOptionsOpen);
   const modeValue = buildModeValuePreview(inputs);
-  const modeValueWidth = modeValue ? rowWidth * MODE_VALUE_WIDTH_RATIO : 0;
+  const rowWidth = formulaCardWidth - SPACING.lg - SPACING.sm;
+  const isButtonCompact = modeValue !== null || rowWidth < MIN_LABELED_ROW_WIDTH * fontScale;
+  const buttonWidth = isButtonCompact ? MIN_TOUCH_TARGET : LABELED_BUTTON_WIDTH * fontScale;
 
   return (
-    <>
-      <Formula
-        expression={buildFunctionPreview(inputs, areOptionsOpen)}
-        size="large"
-        maxWidth={rowWidth - modeValueWidth}
-        isSingleLine
-      />
-      {modeValue && <Formula expression={modeValue} maxWidth={modeValueWidth - SPACING.md} isSingleLine />}
-    </>
+    <View style={styles.row}>
+      <FormulaPair functionEquation={functionEquation} modeValue={modeValue} width={rowWidth - buttonWidth} />
+      <ExploreButton isCompact={isButtonCompact} onPress={openExplore} style={styles.button} />
+    </View>
   );
 });
 
 /** Typesets the form as it is typed. It renders after the field, so it never delays a key press. */
-export function FormulaPreview({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
+export function FormulaPreview(): ReactElement {
   const inputs = useDeferredValue(useAtomValue(previewInputsAtom));
-  return (
-    <Card style={[styles.card, style]}>
-      <FormulaRow inputs={inputs} />
-    </Card>
-  );
+  return <FormulaRow inputs={inputs} />;
 }
 
 const styles = StyleSheet.create({
-  card: {
-    minHeight: MIN_CARD_HEIGHT,
+  row: {
+    minHeight: MIN_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: SPACING.lg,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
   },
+  button: { alignItems: 'flex-end' },
 });
