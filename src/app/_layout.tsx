@@ -3,11 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement } from 'react';
 
 import { useAdsInitialization } from '@/features/ads/ad-consent';
+import { LayoutErrorFallback, ScreenErrorFallback } from '@/features/recovery/error-screen';
 import { usePurchaseSync } from '@/features/remove-ads/use-purchase-sync';
 import { useLastInputsPersistence } from '@/state/use-last-inputs-persistence';
 import { NavigationThemeProvider } from '@/ui/theme/navigation-theme-provider';
 
-export { ErrorScreen as ErrorBoundary } from '@/features/recovery/error-screen';
+export const ErrorBoundary = LayoutErrorFallback;
 
 /** Keeps the Calculator below a screen that a deep link opens, so that going back always has a target. */
 export const unstable_settings = { anchor: '(drawer)' };
@@ -19,7 +20,7 @@ export default function RootLayout(): ReactElement {
   return (
     <NavigationThemeProvider>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack unstable_screenErrorBoundary={ScreenErrorFallback} screenOptions={{ headerShown: false }} />
     </NavigationThemeProvider>
   );
 }
