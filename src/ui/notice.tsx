@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  message: { flex: 1, minWidth: 0, paddingVertical: SPACING.md },
 });

@@ -56,7 +56,8 @@ function OfferControls({ status }: StatusProps): ReactElement {
   const { productQuery, reloadProduct } = useStoreProduct();
   const dismissOutcome = useSetAtom(dismissOutcomeAtom);
   const isProductUnavailable = productQuery.status === 'unavailable';
-  const isNoticeRedundant = isProductUnavailable && status === 'restoreUnavailable';
+  const isNoticeRedundant =
+    isProductUnavailable && (status === 'purchaseUnavailable' || status === 'restoreUnavailable');
 
   const retryProductQuery = (): void => {
     dismissOutcome();

@@ -50,7 +50,7 @@ export function RemoveAdsScreen(): ReactElement {
           <OfferHero hasWave={height >= MIN_HEIGHT_FOR_WAVE} />
           <BenefitList />
         </View>
-        <View style={sectionStyle}>
+        <View style={[sectionStyle, styles.controls]}>
           <PurchaseControls />
         </View>
       </ScreenScrollView>
@@ -63,6 +63,8 @@ const styles = StyleSheet.create({
   twoColumns: { flexDirection: 'row', maxWidth: '100%', gap: SPACING.lg },
   section: { gap: SPACING.md },
   column: { flex: 1 },
+  // A notice appears above the buttons without moving them.
+  controls: { justifyContent: 'flex-end' },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
   benefitText: { flex: 1 },
 });
