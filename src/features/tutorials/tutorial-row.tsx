@@ -22,15 +22,16 @@ export function TutorialRow({ tutorial, onPress }: TutorialRowProps): ReactEleme
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
-  const { id, title, durationSec } = tutorial;
+  const { id, title } = tutorial;
+  const duration = formatDuration(tutorial.durationSec);
 
   return (
-    <Touchable label={t('tutorials.rowLabel', { title, durationSec })} onPress={onPress} style={styles.row}>
+    <Touchable label={t('tutorials.rowLabel', { title, duration })} onPress={onPress} style={styles.row}>
       <Image source={THUMBNAILS[id]} style={styles.thumbnail} />
       <View style={styles.text}>
         <AppText variant="subheading">{title}</AppText>
         <AppText variant="caption" color="textMuted">
-          {formatDuration(durationSec)}
+          {duration}
         </AppText>
       </View>
       <View style={styles.playBadge}>

@@ -187,7 +187,7 @@ describe('navigation', () => {
     const { user } = await renderTutorial();
     emitVideoEvent('videoError');
 
-    await user.press(screen.getByRole('button', { name: /^Amplitude, video/ }));
+    await user.press(screen.getByRole('button', { name: /^Amplitude, .*, video$/ }));
 
     expect(queryVideo().props.src.uri).toBe('https://example.com/tutorials/amplitude.mp4');
   });
@@ -195,7 +195,7 @@ describe('navigation', () => {
   test('omits the current tutorial from "More tutorials"', async () => {
     await renderTutorial('cosine');
 
-    expect(screen.getAllByRole('button', { name: /, video,/ })).toHaveLength(4);
+    expect(screen.getAllByRole('button', { name: /, video$/ })).toHaveLength(4);
     expect(screen.queryByRole('button', { name: /^Cosine/ })).toBeNull();
   });
 

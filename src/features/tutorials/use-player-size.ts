@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme/metrics';
+import { useColumnWidth } from '@/ui/use-column-width';
 
 const VIDEO_ASPECT_RATIO = 16 / 9;
 
@@ -17,8 +17,8 @@ export interface PlayerSize {
 export function usePlayerSize(): PlayerSize {
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const columnWidth = Math.min(windowSize.width - insets.left - insets.right, MAX_CONTENT_WIDTH);
+  const columnWidth = useColumnWidth();
   const maxHeight = (windowSize.height - insets.top - insets.bottom) * MAX_HEIGHT_RATIO;
-  const width = Math.min(columnWidth - 2 * SPACING.lg, maxHeight * VIDEO_ASPECT_RATIO);
+  const width = Math.min(columnWidth, maxHeight * VIDEO_ASPECT_RATIO);
   return { width, height: width / VIDEO_ASPECT_RATIO };
 }

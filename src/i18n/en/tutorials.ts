@@ -1,7 +1,7 @@
 export const tutorials = {
   screenTitle: 'Tutorial',
   moreTutorials: 'More tutorials',
-  rowLabel: '{{title}}, video, {{durationSec}} seconds',
+  rowLabel: '{{title}}, {{duration}}, video',
   loading: 'Loading video…',
   failures: {
     offline: 'Videos need an internet connection.',
