@@ -5,7 +5,7 @@ import { buildValueChain } from '@/math/expression/display-number';
 import { SYMBOLS } from '@/math/expression/symbols';
 import { type Solution } from '@/math/solution/solution';
 import { ListCard } from '@/ui/card';
-import { Formula } from '@/ui/formula/formula';
+import { InlineFormula } from '@/ui/formula/inline-formula';
 
 import { formatPointKind } from './result-text';
 import { NumberValue } from './value-lines';
@@ -23,7 +23,12 @@ export function NotablePointsCard({
     <ListCard>
       {result.points.map(({ kind, x, y }, pointIndex) => {
         const extremeValue = y && kind !== 'zero' && (
-          <Formula expression={buildValueChain(SYMBOLS.y, y)} size="caption" color="textMuted" />
+          <InlineFormula
+            expression={buildValueChain(SYMBOLS.y, y)}
+            size="caption"
+            color="textMuted"
+            numberOfLines={undefined}
+          />
         );
         return (
           <ValueRow key={pointIndex} label={formatPointKind(t, kind, quantities)} detail={extremeValue}>

@@ -32,7 +32,7 @@ function FamilyValue({ family }: { family: DisplayFamily | null }): ReactElement
   if (!family) return <NoValue />;
   return (
     <>
-      <Formula expression={family.exact} />
+      <Formula expression={family.exact} isAxisCentered={false} />
       <FamilyDecimal family={family} />
     </>
   );

@@ -59,7 +59,7 @@ function StepRow({ step, stepNumber, isLast }: StepRowProps): ReactElement {
           </View>
         )}
         {step.lines.map((line, lineIndex) => (
-          <Formula key={lineIndex} expression={line} maxWidth={bodyWidth} />
+          <Formula key={lineIndex} expression={line} maxWidth={bodyWidth} isAxisCentered={false} />
         ))}
       </View>
     </View>
@@ -103,7 +103,7 @@ const useStyles = createStylesHook((colors) => ({
   bodyBeforeNextStep: { paddingBottom: SPACING.lg },
   rule: {
     alignSelf: 'flex-start',
-    marginTop: SPACING.xs,
+    marginVertical: 2,
     paddingHorizontal: SPACING.sm,
     paddingVertical: 3,
     borderRadius: RADIUS.small,

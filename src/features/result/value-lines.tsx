@@ -18,12 +18,25 @@ interface LinkFormulasProps {
   links: RelationLink[];
   size?: FormulaSize;
   color?: ColorName;
+  maxWidth?: number;
 }
 
 /** The secondary forms of a value, such as `≈ 1.732051`. */
-export function LinkFormulas({ links, size = 'caption', color = 'textMuted' }: LinkFormulasProps): ReactNode {
+export function LinkFormulas({
+  links,
+  size = 'caption',
+  color = 'textMuted',
+  maxWidth,
+}: LinkFormulasProps): ReactNode {
   return links.map(({ operator, operand }, linkIndex) => (
-    <Formula key={linkIndex} leadingOperator={operator} expression={operand} size={size} color={color} />
+    <Formula
+      key={linkIndex}
+      leadingOperator={operator}
+      expression={operand}
+      size={size}
+      color={color}
+      maxWidth={maxWidth}
+    />
   ));
 }
 

@@ -1,22 +1,8 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/ui/app-text';
 import { SPACING } from '@/ui/theme/metrics';
-
-interface SplitRowProps extends ViewProps {
-  leading: ReactNode;
-}
-
-/** A row of a list card. `children` are at the trailing edge, and move below `leading` if they need the width. */
-export function SplitRow({ leading, children, style, ...viewProps }: SplitRowProps): ReactElement {
-  return (
-    <View {...viewProps} style={[styles.row, style]}>
-      {leading}
-      <View style={styles.trailing}>{children}</View>
-    </View>
-  );
-}
 
 interface ValueRowProps {
   label: string;
@@ -25,17 +11,16 @@ interface ValueRowProps {
   children: ReactNode;
 }
 
+/** A row of a list card. `children` are at the trailing edge, and move below the label if they need the width. */
 export function ValueRow({ label, detail, children }: ValueRowProps): ReactElement {
-  const leading = (
-    <>
-      <AppText variant="bodyMedium">{label}</AppText>
-      {detail}
-    </>
-  );
   return (
-    <SplitRow testID={`${label} row`} leading={leading}>
-      {children}
-    </SplitRow>
+    <View testID={`row-${label}`} style={styles.row}>
+      <View style={styles.label}>
+        <AppText variant="bodyMedium">{label}</AppText>
+        {detail}
+      </View>
+      <View style={styles.value}>{children}</View>
+    </View>
   );
 }
 
@@ -54,11 +39,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.md,
     minHeight: 50,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: 6,
+    paddingVertical: SPACING.xs,
   },
-  trailing: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
+  label: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm, maxWidth: '100%', paddingVertical: SPACING.xs },
+  value: { flexGrow: 1, alignItems: 'flex-end', maxWidth: '100%', paddingVertical: SPACING.xs },
   footnote: { paddingHorizontal: SPACING.xs },
 });

@@ -1,5 +1,7 @@
+import { type Expression, type RelationOperator } from '@/math/expression/expression';
+
 import { createRow, measureExtent, type Row } from './boxes';
-import { BREAK_PENALTIES, type LineItem } from './layout-expression';
+import { BREAK_PENALTIES, layoutFormula, type LineItem } from './layout-expression';
 
 /** A formula shrinks to this fraction of its font size before it breaks inside a side of a relation. */
 const MIN_UNBROKEN_SCALE = 0.8;
@@ -82,11 +84,7 @@ function getFittingFontSize(widthInEm: number, maxWidth: number): number {
   return Math.floor((2 * maxWidth) / widthInEm) / 2;
 }
 
-/**
- * Fits a formula into `maxWidth` by, in order of preference: breaking before relation operators, shrinking to
- * `MIN_UNBROKEN_SCALE`, breaking before other operators, and shrinking to `minFontSize`.
- */
-export function fitFormula(formulaItems: LineItem[], constraints: FitConstraints): FittedFormula {
+function fitItems(formulaItems: LineItem[], constraints: FitConstraints): FittedFormula {
   const { maxWidth, minFontSize, isSingleLine } = constraints;
   const { items, indent } = applyHangingIndent(formulaItems);
   const getMaxFontSize = (maxPenalty: number): number => {
@@ -107,4 +105,18 @@ export function fitFormula(formulaItems: LineItem[], constraints: FitConstraints
     indent,
     isOverflowing: measureBlockWidth(lines, indent) > lineWidth,
   };
+}
+
+/**
+ * Fits a formula into `maxWidth` by, in order of preference: breaking before relation operators, shrinking to
+ * `MIN_UNBROKEN_SCALE`, breaking before other operators, shrinking to `minFontSize`, and splitting long numbers.
+ */
+export function fitFormula(
+  expression: Expression,
+  constraints: FitConstraints,
+  leadingOperator?: RelationOperator,
+): FittedFormula {
+  const fittedFormula = fitItems(layoutFormula(expression, leadingOperator), constraints);
+  if (!fittedFormula.isOverflowing || constraints.isSingleLine) return fittedFormula;
+  return fitItems(layoutFormula(expression, leadingOperator, { splitsWideAtoms: true }), constraints);
 }

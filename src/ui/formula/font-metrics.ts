@@ -1,8 +1,8 @@
 // Metrics of Libertinus Serif in em, from the hhea, hmtx and glyf tables of its regular and italic files.
 
-/** Distance from the top of a line to its baseline when the line height is `LINE_HEIGHT`. */
+/** Distance from the top of a line to its baseline when no line height is set. */
 export const LINE_ASCENT = 0.894;
-/** Ascender plus descender. It leaves no leading, which each platform would distribute differently. */
+/** Ascender plus descender. The font has no line gap. */
 export const LINE_HEIGHT = 1.14;
 /** Height of the center of − and + above the baseline. Fraction bars lie on it. */
 export const AXIS_HEIGHT = 0.251;

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { formatSpokenText } from '@/i18n/format-spoken-text';
 import { type Expression, type RelationOperator } from '@/math/expression/expression';
@@ -19,6 +19,8 @@ import { AXIS_HEIGHT } from './font-metrics';
 const MIN_FONT_SIZE = 12;
 /** Space above and below each line, in em. */
 const LINE_PADDING = 0.2;
+/** Gives flat lines with and without descenders nearly the same height. */
+const MIN_LINE_DESCENT = 0.2;
 
 interface FormulaProps {
   expression: Expression;
@@ -32,16 +34,15 @@ interface FormulaProps {
   maxWidth?: number;
   /** Shrinks instead of breaking into lines. */
   isSingleLine?: boolean;
+  /** Pads each line so that its math axis is at its center, where `alignItems: 'center'` aligns its neighbors. */
+  isAxisCentered?: boolean;
 }
 
-/** Pads `line` so that its math axis is at its center: formulas in a row then align with `alignItems: 'center'`. */
-function getLinePadding(line: Row, fontSize: number): { paddingTop: number; paddingBottom: number } {
-  const heightAboveAxis = line.ascent - AXIS_HEIGHT;
-  const heightBelowAxis = line.descent + AXIS_HEIGHT;
-  const halfHeight = Math.max(heightAboveAxis, heightBelowAxis) + LINE_PADDING;
+function getLinePadding(line: Row, fontSize: number, isAxisCentered: boolean): ViewStyle {
+  const excessAboveAxis = isAxisCentered ? line.ascent - line.descent - 2 * AXIS_HEIGHT : 0;
   return {
-    paddingTop: (halfHeight - heightAboveAxis) * fontSize,
-    paddingBottom: (halfHeight - heightBelowAxis) * fontSize,
+    paddingTop: (LINE_PADDING + Math.max(0, -excessAboveAxis)) * fontSize,
+    paddingBottom: (LINE_PADDING + Math.max(0, excessAboveAxis, MIN_LINE_DESCENT - line.descent)) * fontSize,
   };
 }
 
@@ -59,6 +60,7 @@ export const Formula = memo(function Formula({
   highlightColor = 'accent',
   maxWidth,
   isSingleLine = false,
+  isAxisCentered = true,
 }: FormulaProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -66,12 +68,13 @@ export const Formula = memo(function Formula({
   const cardContentWidth = useCardContentWidth();
 
   const availableWidth = maxWidth ?? cardContentWidth;
-  const { fontSize, lines, indent, isOverflowing } = fitFormula(layoutFormula(expression, leadingOperator), {
+  const constraints = {
     fontSize: FORMULA_SIZES[size] * fontScale,
     minFontSize: MIN_FONT_SIZE * fontScale,
     maxWidth: availableWidth,
     isSingleLine,
-  });
+  };
+  const { fontSize, lines, indent, isOverflowing } = fitFormula(expression, constraints, leadingOperator);
   const appearance = { fontSize, color: colors[color], highlightColor: colors[highlightColor] };
 
   const formula = (
@@ -81,7 +84,11 @@ export const Formula = memo(function Formula({
         return (
           <View
             key={lineIndex}
-            style={{ ...getLinePadding(line, fontSize), paddingLeft, alignItems: 'flex-start' }}
+            style={{
+              ...getLinePadding(line, fontSize, isAxisCentered),
+              paddingLeft,
+              alignItems: 'flex-start',
+            }}
           >
             <RowView row={line} appearance={appearance} />
           </View>

@@ -33,12 +33,13 @@ function getBoxColor(box: Box, appearance: FormulaAppearance): string {
   return box.isHighlighted ? appearance.highlightColor : appearance.color;
 }
 
-/** The text keeps its full line height, so that no glyph is clipped; negative margins trim it to the box. */
+/** The text keeps the font's own line height, so no glyph is clipped or shifted; margins trim it to the box. */
 function TextBoxView({ box, top, appearance }: BoxViewProps<BoxOf<'text'>>): ReactElement {
   const fontSize = appearance.fontSize * box.scale;
-  const lineHeight = LINE_HEIGHT * fontSize;
+  // Platforms round the ascender and the descender separately, and drop a line that exceeds the height.
+  const height = LINE_HEIGHT * fontSize + 2;
   const topExcess = (LINE_ASCENT - GLYPH_ASCENT) * fontSize;
-  const bottomExcess = lineHeight - topExcess - (box.ascent + box.descent) * appearance.fontSize;
+  const bottomExcess = height - topExcess - (box.ascent + box.descent) * appearance.fontSize;
   return (
     <MathText
       spans={box.spans}
@@ -47,7 +48,7 @@ function TextBoxView({ box, top, appearance }: BoxViewProps<BoxOf<'text'>>): Rea
       numberOfLines={1}
       style={{
         fontSize,
-        lineHeight,
+        height,
         color: appearance.color,
         marginTop: top - topExcess,
         marginBottom: -bottomExcess,
