@@ -1,11 +1,14 @@
 import { act, render, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { type ReactElement } from 'react';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { AppProviders } from '@/app-providers';
 import { type Services } from '@/services/services';
 
 import { createTestServices } from './create-test-services';
+
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 interface RenderOptions {
   initialUrl?: string;
@@ -35,7 +38,9 @@ export async function renderApp({ initialUrl = '/', services: overrides }: Rende
 export async function renderComponent(element: ReactElement, overrides?: Partial<Services>) {
   const services = createTestServices(overrides);
   jest.useFakeTimers();
-  render(element, { wrapper: createWrapper(services) });
+  render(<SafeAreaInsetsContext value={NO_INSETS}>{element}</SafeAreaInsetsContext>, {
+    wrapper: createWrapper(services),
+  });
   await advanceTime();
   return { user: userEvent.setup(), services };
 }

@@ -1,8 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useSetAtom } from 'jotai';
-import { type ComponentType, type ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement } from 'react';
 
 import { type FunctionName } from '@/math/functions/function-table';
+import { type CalculatorInputs } from '@/math/input/calculator-inputs';
 import { decodeInputs } from '@/math/input/decode-inputs';
 import { validateInputs } from '@/math/input/validate-inputs';
 import { computeSolution } from '@/math/solution/compute-solution';
@@ -17,20 +18,23 @@ interface ResultScreenProps {
   TutorialList: ComponentType<{ fn: FunctionName }>;
 }
 
-/** Solves the calculation in the route parameters. They are validated again, since a link can contain anything. */
-export function ResultScreen({ TutorialList }: ResultScreenProps): ReactElement {
-  const inputs = decodeInputs(useLocalSearchParams());
-  const loadInputs = useSetAtom(loadInputsAtom);
+function returnToCalculator(): void {
+  router.dismissTo('/');
+}
 
+/** Takes the inputs as string props, so that a navigation that leaves them unchanged solves nothing again. */
+const CalculationScreen = memo(function CalculationScreen({
+  TutorialList,
+  ...inputs
+}: ResultScreenProps & CalculatorInputs): ReactElement {
+  const loadInputs = useSetAtom(loadInputsAtom);
   const editInputs = (): void => {
-    if (inputs) loadInputs(inputs);
-    router.dismissTo('/');
+    loadInputs(inputs);
+    returnToCalculator();
   };
 
-  if (!inputs) return <InvalidLinkScreen reason="unreadable" onOpenCalculator={editInputs} />;
   const validation = validateInputs(inputs);
   if (!validation.isValid) return <InvalidLinkScreen reason="invalidValues" onOpenCalculator={editInputs} />;
-
   return (
     <AccentProvider fn={inputs.fn}>
       <SolutionScreen
@@ -41,4 +45,11 @@ export function ResultScreen({ TutorialList }: ResultScreenProps): ReactElement 
       />
     </AccentProvider>
   );
+});
+
+/** Solves the calculation in the route parameters. They are validated again, since a link can contain anything. */
+export function ResultScreen({ TutorialList }: ResultScreenProps): ReactElement {
+  const inputs = decodeInputs(useLocalSearchParams());
+  if (!inputs) return <InvalidLinkScreen reason="unreadable" onOpenCalculator={returnToCalculator} />;
+  return <CalculationScreen {...inputs} TutorialList={TutorialList} />;
 }

@@ -39,6 +39,7 @@ export function SectionScrollView({ sections }: { sections: Section[] }): ReactE
           {sections.map((section, sectionIndex) => (
             <View
               key={section.id}
+              testID={`section-${section.id}`}
               style={styles.section}
               onLayout={(event) => recordSectionHeight(sectionIndex, event.nativeEvent.layout.height)}
             >

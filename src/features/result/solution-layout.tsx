@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type Solution } from '@/math/solution/solution';
+import { ResultGraph } from '@/ui/graph/result-graph';
 import { ScreenScrollView } from '@/ui/screen';
 import { SectionHeading } from '@/ui/section-heading';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme/metrics';
+import { UnitCircle } from '@/ui/unit-circle/unit-circle';
 import { PaneWidthContext, useSafeAreaWidth } from '@/ui/use-column-width';
 
 import { ActionButtons } from './action-buttons';
@@ -50,6 +52,7 @@ export function SolutionLayout({
           <SummaryCard solution={solution} />
           <NotablePointsCard solution={solution} />
         </>
+        <ResultGraph solution={solution} onExplore={onExplore} />
       </IncrementalMount>
     ),
   };
@@ -89,6 +92,7 @@ export function SolutionLayout({
     content: (
       <>
         <SectionHeading title={t('result.headings.circle')} />
+        <UnitCircle solution={solution} />
         <ActionButtons onEdit={onEdit} onShare={onShare} />
       </>
     ),

@@ -44,7 +44,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  label: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm, maxWidth: '100%', paddingVertical: SPACING.xs },
+  label: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+    maxWidth: '100%',
+    paddingVertical: SPACING.xs,
+  },
   value: { flexGrow: 1, alignItems: 'flex-end', maxWidth: '100%', paddingVertical: SPACING.xs },
   footnote: { paddingHorizontal: SPACING.xs },
 });

@@ -79,7 +79,11 @@ function layoutFraction(
   style: LayoutStyle,
 ): LineItem[] {
   const sideStyle = { ...style, scale: Math.max(style.scale * FRACTION_SCALE, MIN_SCALE) };
-  const box = createFractionBox(layoutFractionSide(numerator, sideStyle), layoutFractionSide(denominator, sideStyle), style);
+  const box = createFractionBox(
+    layoutFractionSide(numerator, sideStyle),
+    layoutFractionSide(denominator, sideStyle),
+    style,
+  );
   if (!style.splitsWideAtoms || box.width <= MAX_ATOM_WIDTH) return [box];
 
   const items = [

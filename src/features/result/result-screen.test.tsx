@@ -1,0 +1,97 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { EMPTY_INPUTS } from '@/math/input/calculator-inputs';
+import { openInputRoute } from '@/state/input-routes';
+
+import { getField, pressButton, pressCalculate } from '../../../test/support/calculator-actions';
+import { advanceTime, renderApp } from '../../../test/support/render-app';
+
+const COSINE_URL = '/result?fn=cos&aText=2&bText=1/2&xText=-pi/3';
+
+test('announces the answer to screen readers', async () => {
+  await renderApp({ initialUrl: '/result?xText=pi/6' });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'f of pi over 6 equals 1 over 2 equals 0.5',
+  );
+});
+
+test('mentions no shift for a function without one', async () => {
+  await renderApp({ initialUrl: COSINE_URL });
+
+  expect(screen.queryByText(/shift|midline|\+\s0(?!\.)/i)).toBeNull();
+});
+
+describe('Edit', () => {
+  test('fills the Calculator with the values of a deep link', async () => {
+    const { user } = await renderApp({ initialUrl: COSINE_URL });
+
+    await pressButton(user, 'Edit');
+
+    expect(getField('Frequency b')).toHaveDisplayValue('1/2');
+  });
+
+  test.each(['/history', '/explore'])(
+    'returns to the Calculator when Result was opened from %s',
+    async (initialUrl) => {
+      const { user } = await renderApp({ initialUrl });
+      act(() => openInputRoute('/result', EMPTY_INPUTS));
+
+      await pressButton(user, 'Edit');
+
+      expect(screen).toHavePathname('/');
+    },
+  );
+});
+
+describe('notices', () => {
+  test('says when the share sheet does not open', async () => {
+    const shareText = jest.fn().mockRejectedValue(new Error('No activity handles the intent'));
+    const { user } = await renderApp({ initialUrl: '/result', services: { shareText } });
+
+    await pressButton(user, 'Share');
+
+    expect(screen.getByText('Couldn’t open sharing.')).toBeVisible();
+  });
+
+  async function calculateWithFailingSave() {
+    const { user, services } = await renderApp();
+    jest
+      .spyOn(services.storage.calculations, 'saveCalculation')
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await pressCalculate(user);
+    return user;
+  }
+
+  test('says when the calculation was not saved', async () => {
+    await calculateWithFailingSave();
+
+    expect(screen.getByText('Not saved to History.')).toBeVisible();
+  });
+
+  test('removes the notice after a successful retry', async () => {
+    const user = await calculateWithFailingSave();
+
+    await pressButton(user, 'Retry');
+    await advanceTime(10);
+
+    expect(screen.queryByText('Not saved to History.')).toBeNull();
+  });
+});
+
+describe('invalid link', () => {
+  test.each(['/result?fn=log', '/result?bText=0'])('%s shows an error state', async (initialUrl) => {
+    await renderApp({ initialUrl });
+
+    expect(screen.getByRole('heading', { name: 'No result for this link' })).toBeVisible();
+  });
+
+  test('passes the values to the Calculator for correction', async () => {
+    const { user } = await renderApp({ initialUrl: '/result?xText=3//4' });
+
+    await pressButton(user, 'Open the calculator');
+
+    expect(getField('Value x')).toHaveDisplayValue('3//4');
+  });
+});

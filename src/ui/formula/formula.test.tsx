@@ -1,0 +1,22 @@
+import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { buildInteger } from '@/math/expression/builders';
+
+import { Formula } from './formula';
+import { renderComponent } from '../../../test/support/render-app';
+import { FORMULA_SIZES } from '../theme/typography';
+
+test('multiplies the font size by the system’s font scale', async () => {
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale: 1.5 });
+
+  await renderComponent(<Formula expression={buildInteger(7)} />);
+
+  expect(screen.getByText('7')).toHaveStyle({ fontSize: 1.5 * FORMULA_SIZES.body });
+});
+
+test('shows a scroll hint below a single line that overflows', async () => {
+  await renderComponent(<Formula expression={buildInteger(123456789012)} maxWidth={40} isSingleLine />);
+
+  expect(screen.getByText('Swipe for more', { includeHiddenElements: true })).toBeOnTheScreen();
+});
