@@ -1,4 +1,4 @@
-export type VariableName = 'a' | 'b' | 'c' | 'd' | 'h' | 'k' | 'n' | 't' | 'x' | 'y' | 'T' | 'θ' | 'φ' | 'α';
+export type VariableName = 'a' | 'b' | 'c' | 'd' | 'h' | 'k' | 'n' | 'x' | 'y' | 'T' | 'θ' | 'φ' | 'α';
 
 export type ConstantName = 'pi' | 'infinity' | 'reals' | 'integers';
 

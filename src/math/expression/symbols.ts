@@ -15,7 +15,6 @@ export const SYMBOLS = {
   h: { kind: 'variable', name: 'h' },
   k: { kind: 'variable', name: 'k' },
   n: { kind: 'variable', name: 'n' },
-  t: { kind: 'variable', name: 't' },
   x: { kind: 'variable', name: 'x' },
   y: { kind: 'variable', name: 'y' },
   period: { kind: 'variable', name: 'T' },

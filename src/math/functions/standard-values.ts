@@ -6,7 +6,7 @@ import {
   type DisplayNumber,
 } from '../expression/display-number';
 import type { Expression } from '../expression/expression';
-import { buildExact, buildOrderedSum, buildTerm, listTermExpressions } from '../expression/number-builders';
+import { buildOrderedSum, buildTerm, listTermExpressions } from '../expression/number-builders';
 import { approximateSum } from '../numbers/approximation';
 import { PiPolynomial } from '../numbers/pi-polynomial';
 
@@ -58,11 +58,7 @@ export function getStandardValue(fn: FunctionName, degrees: number): StandardVal
 }
 
 /** Builds coefficient·√radicand + constant. */
-export function buildStandardValue(
-  { coefficient, radicand }: StandardValue,
-  constant: PiPolynomial = PiPolynomial.ZERO,
-): Expression {
-  if (radicand === 1) return buildExact(coefficient.add(constant));
+function buildRadicalSum({ coefficient, radicand }: StandardValue, constant: PiPolynomial): Expression {
   const radical = buildRadical(buildInteger(radicand));
   const radicalTerms = coefficient.terms.map((term) => buildTerm(term, { radical }));
   return buildOrderedSum(radicalTerms.concat(listTermExpressions(constant)));
@@ -82,5 +78,5 @@ export function transformStandardValue(
     (PreciseDecimal) =>
       PreciseDecimal.sqrt(radicand).times(coefficient.toDecimalString()).plus(d.toDecimalString()),
   );
-  return createIrrationalDisplayNumber(buildStandardValue({ coefficient, radicand }, d), approximation);
+  return createIrrationalDisplayNumber(buildRadicalSum({ coefficient, radicand }, d), approximation);
 }
