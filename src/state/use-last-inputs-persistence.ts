@@ -6,7 +6,7 @@ import { useServices } from '@/services/services-context';
 
 import { calculatorInputsAtom, loadInputsAtom } from './calculator-atoms';
 
-export const LAST_INPUTS_DEBOUNCE_MS = 300;
+const LAST_INPUTS_DEBOUNCE_MS = 300;
 
 /** The Calculator works without its last inputs, and History and Result report a failing database. */
 function ignoreStorageError(): void {}

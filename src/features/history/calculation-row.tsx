@@ -16,10 +16,10 @@ import { type EntrySummary, type ResultSummary } from './entry-summary';
 import { useRowStyles } from './row-styles';
 import { type TimestampFormatter } from './timestamp-formatter';
 
-/** Formulas wrap, because an ellipsis would cut a number short. */
-const UNLIMITED_LINES = 0;
+/** Formulas wrap without a line limit, because an ellipsis would cut a number short. */
+const WRAPPING_PROPS = { numberOfLines: 0, style: { maxWidth: '100%' } } as const;
 
-const RESULT_TEXT_PROPS = { size: 'caption', color: 'textMuted', numberOfLines: UNLIMITED_LINES } as const;
+const RESULT_TEXT_PROPS = { ...WRAPPING_PROPS, size: 'caption', color: 'textMuted' } as const;
 
 function formatSpokenResult(t: TFunction, result: ResultSummary): string {
   switch (result.kind) {
@@ -93,7 +93,7 @@ export function CalculationRow({
       </View>
       <View style={rowStyles.textColumn}>
         <View style={styles.line}>
-          <InlineFormula expression={summary.formula} size="body" numberOfLines={UNLIMITED_LINES} />
+          <InlineFormula expression={summary.formula} size="body" {...WRAPPING_PROPS} />
           {inputs.angleUnit === 'degrees' && (
             <View style={styles.unitChip}>
               <AppText variant="captionMedium" color="accent">

@@ -5,13 +5,13 @@ import { AppState } from 'react-native';
 export type TimestampFormatter = (timestamp: number) => { date: string; time: string };
 
 /**
- * Returns a formatter for the device's locale and time zone. It omits the year of `now`, and gives the day of
- * `now` as `todayLabel`.
+ * Returns a formatter for the device's time zone that omits the year of `now` and gives the day of `now` as
+ * `todayLabel`. `locale` defaults to the device's locale.
  */
-export function createTimestampFormatter(now: Date, todayLabel: string): TimestampFormatter {
-  const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
-  const dayFormat = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
-  const fullDateFormat = new Intl.DateTimeFormat(undefined, {
+export function createTimestampFormatter(now: Date, todayLabel: string, locale?: string): TimestampFormatter {
+  const timeFormat = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' });
+  const dayFormat = new Intl.DateTimeFormat(locale, { month: 'short', day: 'numeric' });
+  const fullDateFormat = new Intl.DateTimeFormat(locale, {
     year: 'numeric',
     month: 'short',
     day: 'numeric',

@@ -21,7 +21,7 @@ export const history = {
   },
   empty: {
     title: 'No calculations yet.',
-    description: 'Everything you calculate is saved here, on this phone only.',
+    description: 'Everything you calculate is saved here, on\u00A0this phone only.',
     action: 'Start a calculation',
   },
   loadError: {

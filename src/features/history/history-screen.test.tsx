@@ -1,0 +1,325 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { createAppStorage } from '@/storage/app-storage';
+import { PAGE_SIZE } from '@/storage/calculation-repository';
+import { createSqliteDriver } from '@/storage/sqlite-driver';
+
+import { pressButton, selectOption } from '../../../test/support/calculator-actions';
+import {
+  deleteRow,
+  listRowFunctions,
+  listRows,
+  pressClearAll,
+  scrollHistoryTo,
+  swipeRowLeft,
+  waitForStorage,
+} from '../../../test/support/history-actions';
+import { renderApp } from '../../../test/support/render-app';
+import {
+  createCalculation,
+  createStorageWithEntries,
+  createTestStorage,
+  createUnavailableStorage,
+  listNumberedInputs,
+} from '../../../test/support/test-storage';
+
+const NEWEST_FIRST_FUNCTIONS = ['tangent of x', 'cosine of x', 'sine of x'];
+const UNREADABLE_LABEL = 'This entry can’t be read';
+
+/** Shows the last rows of the first page at the row height of the Jest set-up. */
+const FIRST_PAGE_END_OFFSET = (PAGE_SIZE - 5) * 73;
+
+function renderHistory(storage, otherServices = {}) {
+  return renderApp({ initialUrl: '/history', services: { storage, ...otherServices } });
+}
+
+async function renderNumberedEntries(entryCount = 3, otherServices = {}) {
+  const storage = await createStorageWithEntries(listNumberedInputs(entryCount));
+  const { user, services } = await renderHistory(storage, otherServices);
+  return { user, services, storage };
+}
+
+function rejectNextCall(storage, methodName) {
+  jest.spyOn(storage.calculations, methodName).mockRejectedValueOnce(new Error('disk I/O error'));
+}
+
+describe('a row', () => {
+  test.each([
+    [{ fn: 'cos', aText: '2', bText: '1/2', xText: '−π/3' }, '2·cos(1/2·x) f(−π/3) = √3 ≈ 1.732051'],
+    [{ fn: 'sin' }, 'sin(x) f(π/4) = √2/2 ≈ 0.707107'],
+    [{ fn: 'tan', xText: 'π/2' }, 'tan(x) f(π/2) undefined (pole)'],
+    [{ fn: 'sin', mode: 'step', nText: '−1' }, 'sin(x) n = −1: [−2π, 0)'],
+    [{ fn: 'sec', cText: '15', dText: '1', angleUnit: 'degrees' }, 'sec(x + 15°) + 1 Degrees f(45°) = 3'],
+  ])('shows the function, the inputs and the result of %j', async (inputs, expectedText) => {
+    await renderHistory(await createStorageWithEntries([inputs]));
+
+    expect(listRows()[0]).toHaveTextContent(expectedText, {
+      exact: false,
+      normalizer: (text) => text.replace(/\s/g, ''),
+    });
+  });
+
+  test('speaks its formula, result and date', async () => {
+    await renderHistory(await createStorageWithEntries([{ fn: 'cos', xText: '0' }]));
+
+    expect(listRows()[0]).toHaveAccessibleName(/^cosine of x\. f of 0 equals 1\. .*2020/);
+  });
+});
+
+describe('sorting', () => {
+  test('lists the newest entry first by default', async () => {
+    await renderNumberedEntries();
+
+    expect(listRowFunctions()).toEqual(NEWEST_FIRST_FUNCTIONS);
+  });
+
+  test('lists the oldest entry first on request', async () => {
+    const { user } = await renderNumberedEntries();
+
+    await selectOption(user, 'Oldest');
+
+    expect(listRowFunctions()).toEqual(['sine of x', 'cosine of x', 'tangent of x']);
+  });
+
+  test('keeps the order after a restart', async () => {
+    const { user, storage } = await renderNumberedEntries();
+    await selectOption(user, 'Oldest');
+    await waitForStorage();
+    screen.unmount();
+
+    await renderHistory(storage);
+
+    expect(screen.getByRole('radio', { name: 'Oldest' })).toBeChecked();
+  });
+});
+
+describe('swiping', () => {
+  test('deletes nothing by itself', async () => {
+    await renderNumberedEntries();
+
+    await swipeRowLeft(listRows()[0]);
+    await waitForStorage();
+
+    expect(listRowFunctions()).toEqual(NEWEST_FIRST_FUNCTIONS);
+  });
+
+  test('ignores a press on the swiped row', async () => {
+    const { user } = await renderNumberedEntries();
+    await swipeRowLeft(listRows()[0]);
+
+    await user.press(listRows()[0]);
+
+    expect(screen).toHavePathname('/history');
+  });
+
+  test('closes the open row when another one is swiped', async () => {
+    await renderNumberedEntries();
+    await swipeRowLeft(listRows()[0]);
+
+    await swipeRowLeft(listRows()[1]);
+
+    expect(screen.getAllByRole('button', { name: 'Delete' })).toHaveLength(1);
+  });
+});
+
+describe('deleting an entry', () => {
+  test('removes the swiped entry from the database', async () => {
+    const { user, storage } = await renderNumberedEntries();
+
+    await deleteRow(user, listRows()[1]);
+
+    const { entries } = await storage.calculations.fetchPage('oldest');
+    expect(entries.map((entry) => entry.calculation.inputs.fn)).toEqual(['sin', 'tan']);
+  });
+
+  test('leaves no recycled row open', async () => {
+    const { user } = await renderNumberedEntries(40);
+
+    await deleteRow(user, listRows()[0]);
+
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
+
+  test('is available as a screen-reader action', async () => {
+    await renderNumberedEntries();
+
+    fireEvent(listRows()[0], 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+    await waitForStorage();
+
+    expect(listRowFunctions()).toEqual(['cosine of x', 'sine of x']);
+  });
+
+  test('is announced', async () => {
+    const { user } = await renderNumberedEntries();
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await deleteRow(user, listRows()[0]);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Calculation deleted');
+  });
+
+  test('shows the empty state after the last entry', async () => {
+    const { user } = await renderNumberedEntries(1);
+
+    await deleteRow(user, listRows()[0]);
+
+    expect(screen.getByText('No calculations yet.')).toBeVisible();
+  });
+});
+
+describe('a failed delete', () => {
+  async function renderFailedDelete() {
+    const { user, storage } = await renderNumberedEntries();
+    rejectNextCall(storage, 'deleteEntry');
+    await deleteRow(user, listRows()[0]);
+    return user;
+  }
+
+  test('shows a message', async () => {
+    await renderFailedDelete();
+
+    expect(screen.getByText(/Couldn’t delete that calculation/)).toBeVisible();
+  });
+
+  test('keeps the entry', async () => {
+    await renderFailedDelete();
+
+    expect(listRowFunctions()).toEqual(NEWEST_FIRST_FUNCTIONS);
+  });
+
+  test('can be retried', async () => {
+    const user = await renderFailedDelete();
+
+    await pressButton(user, 'Retry');
+    await waitForStorage();
+
+    expect(listRowFunctions()).toEqual(['cosine of x', 'sine of x']);
+  });
+});
+
+describe('"Clear all"', () => {
+  test.each([
+    [1, 'Delete 1 calculation?'],
+    [120, 'Delete all 120 calculations?'],
+  ])('states the count of %d in its confirmation', async (entryCount, title) => {
+    const { user, services } = await renderNumberedEntries(entryCount);
+
+    await pressClearAll(user);
+
+    expect(services.showConfirmDialog).toHaveBeenCalledWith(expect.objectContaining({ title }));
+  });
+
+  test.each([
+    [true, 0],
+    [false, 120],
+  ])('with the confirmation answered %s leaves %d of 120 entries', async (isConfirmed, expectedCount) => {
+    const { user, storage } = await renderNumberedEntries(120, {
+      showConfirmDialog: async () => isConfirmed,
+    });
+
+    await pressClearAll(user);
+
+    expect(await storage.calculations.countEntries()).toBe(expectedCount);
+  });
+
+  test('asks once on a double tap', async () => {
+    const showConfirmDialog = jest.fn(() => new Promise(() => {}));
+    const { user } = await renderNumberedEntries(3, { showConfirmDialog });
+
+    await pressClearAll(user);
+    await pressClearAll(user);
+
+    expect(showConfirmDialog).toHaveBeenCalledTimes(1);
+  });
+
+  test('shows a message when it fails', async () => {
+    const { user, storage } = await renderNumberedEntries();
+    rejectNextCall(storage, 'deleteAllEntries');
+
+    await pressClearAll(user);
+
+    expect(screen.getByText(/Couldn’t clear your history/)).toBeVisible();
+  });
+});
+
+describe('paging', () => {
+  const OLDEST_ROW_NAME = /f of 0 equals/;
+
+  test('mounts at most 30 of 500 rows', async () => {
+    await renderNumberedEntries(500);
+
+    expect(listRows().length).toBeLessThanOrEqual(30);
+  });
+
+  test('appends the next page near the end of the list', async () => {
+    await renderNumberedEntries(PAGE_SIZE + 1);
+
+    await scrollHistoryTo(FIRST_PAGE_END_OFFSET);
+
+    expect(screen.getByRole('button', { name: OLDEST_ROW_NAME })).toBeVisible();
+  });
+
+  test('appends a page that failed on retry', async () => {
+    const { user, storage } = await renderNumberedEntries(PAGE_SIZE + 1);
+    rejectNextCall(storage, 'fetchPage');
+    await scrollHistoryTo(FIRST_PAGE_END_OFFSET);
+
+    await pressButton(user, 'Retry');
+
+    expect(screen.getByRole('button', { name: OLDEST_ROW_NAME })).toBeVisible();
+  });
+});
+
+describe('loading', () => {
+  test('shows a placeholder until the first page arrives', async () => {
+    const storage = createTestStorage();
+    jest.spyOn(storage.calculations, 'fetchPage').mockReturnValue(new Promise(() => {}));
+
+    await renderHistory(storage);
+
+    expect(screen.getByRole('progressbar', { name: 'Loading history' })).toBeVisible();
+  });
+
+  test('shows an error when the database does not open', async () => {
+    await renderHistory(createUnavailableStorage());
+
+    expect(screen.getByRole('heading', { name: 'Couldn’t open your history' })).toBeVisible();
+  });
+
+  test('shows the entries when a failed load is retried', async () => {
+    const storage = await createStorageWithEntries(listNumberedInputs(3));
+    rejectNextCall(storage, 'fetchPage');
+    const { user } = await renderHistory(storage);
+
+    await pressButton(user, 'Try again');
+
+    expect(listRowFunctions()).toEqual(NEWEST_FIRST_FUNCTIONS);
+  });
+});
+
+describe.each([`fn = 'log'`, `b_text = '3//4'`, `created_at = null`])('an entry with %s', (assignment) => {
+  async function renderUnreadableEntry() {
+    const driver = createSqliteDriver(':memory:');
+    const adapter = await driver.openAdapter();
+    const storage = createAppStorage({ ...driver, openAdapter: async () => adapter });
+    await storage.calculations.saveCalculation(createCalculation({ fn: 'sin' }, 1));
+    adapter.unsafeExecute({ sqls: [[`update calculations set ${assignment}`, []]] }, jest.fn());
+    await storage.calculations.saveCalculation(createCalculation({ fn: 'cos' }, 2));
+    return renderHistory(storage);
+  }
+
+  test('is listed as unreadable beside the other entries', async () => {
+    await renderUnreadableEntry();
+
+    expect(listRowFunctions()).toEqual(['cosine of x', UNREADABLE_LABEL]);
+  });
+
+  test('can be deleted', async () => {
+    const { user, services } = await renderUnreadableEntry();
+
+    await deleteRow(user, screen.getByRole('button', { name: UNREADABLE_LABEL }));
+
+    expect(await services.storage.calculations.countEntries()).toBe(1);
+  });
+});

@@ -1,0 +1,78 @@
+import { act, fireEvent, screen, type userEvent, within } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+// The published `jest-utils` entry point loads a second copy of the library, which recognizes no gesture of the app.
+import { fireGestureHandler } from 'react-native-gesture-handler/src/jestUtils';
+
+import { pressButton } from './calculator-actions';
+import { advanceTime } from './render-app';
+
+type User = ReturnType<typeof userEvent.setup>;
+
+/** Long enough for WatermelonDB to start the writers that are queued behind another. */
+const WRITE_QUEUE_DELAY_MS = 10;
+
+function findAncestor(element, predicate) {
+  return predicate(element) ? element : findAncestor(element.parent, predicate);
+}
+
+function getRowIndex(row): number {
+  return findAncestor(row, (element) => element.props.index !== undefined).props.index;
+}
+
+export async function waitForStorage() {
+  await advanceTime(WRITE_QUEUE_DELAY_MS);
+}
+
+export async function openHistory(user: User) {
+  await pressButton(user, 'Open history');
+  await waitForStorage();
+}
+
+/** Returns the mounted rows from top to bottom. FlashList's recycling puts them in the tree in any order. */
+export function listRows() {
+  const rows = within(screen.getByTestId('history-list'))
+    .getAllByRole('button')
+    .filter((button) => button.props.accessibilityActions);
+  return rows.sort((left, right) => getRowIndex(left) - getRowIndex(right));
+}
+
+/** Returns the spoken function of each row, such as "2 times sine of x". */
+export function listRowFunctions(): string[] {
+  return listRows().map((row) => row.props.accessibilityLabel.split('. ')[0]);
+}
+
+export async function swipeRowLeft(row) {
+  // Reanimated's mock measures every position as 0, so the swipeable takes this width as that of its action.
+  fireEvent(row, 'layout', { nativeEvent: { layout: { width: 88 } } });
+  const panDetector = findAncestor(
+    row,
+    (element) => element.props.gesture?.handlerName === 'PanGestureHandler',
+  );
+  act(() =>
+    fireGestureHandler(panDetector.props.gesture, [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX: -20 },
+      { translationX: -100 },
+      { state: State.END, translationX: -100 },
+    ]),
+  );
+  await advanceTime();
+}
+
+export async function deleteRow(user: User, row) {
+  await swipeRowLeft(row);
+  await pressButton(user, 'Delete');
+  await waitForStorage();
+}
+
+export async function pressClearAll(user: User) {
+  await pressButton(user, 'Clear all');
+  await waitForStorage();
+}
+
+export async function scrollHistoryTo(offsetY: number) {
+  fireEvent.scroll(screen.getByTestId('history-list'), {
+    nativeEvent: { contentOffset: { x: 0, y: offsetY } },
+  });
+  await waitForStorage();
+}
