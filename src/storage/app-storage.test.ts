@@ -1,7 +1,8 @@
-import SqliteDatabase from 'better-sqlite3';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
+import SqliteDatabase from 'better-sqlite3';
 
 import { createAppStorage } from './app-storage';
 import { HISTORY_SORTS } from './history-sort';

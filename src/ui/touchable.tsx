@@ -4,8 +4,8 @@ import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewSt
 import { MIN_TOUCH_TARGET, PRESSED_OPACITY } from './theme/metrics';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
-  /** The accessible name. */
-  label: string;
+  /** The accessible name. With null, the screen reader joins the labels and the text of the children. */
+  label: string | null;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,7 +20,7 @@ export function Touchable({
     <Pressable
       {...pressableProps}
       role={role}
-      aria-label={label}
+      aria-label={label ?? undefined}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

@@ -11,6 +11,7 @@ import {
   deleteRow,
   listRowFunctions,
   listRows,
+  listSpokenFormulas,
   openHistory,
   pressClearAll,
   waitForStorage,
@@ -24,12 +25,6 @@ import {
 
 const THREE_ENTRIES = [{ fn: 'cos' }, { fn: 'sin' }, { fn: 'tan' }] as const;
 const NOT_SAVED_MESSAGE = 'Not saved to History.';
-
-function listSpokenFormulas() {
-  return screen
-    .getAllByRole('math')
-    .map((formula) => formula.props['aria-label'] ?? formula.props.accessibilityLabel);
-}
 
 async function calculateAndGoBack(user) {
   await pressCalculate(user);
@@ -60,7 +55,7 @@ describe('loading an entry', () => {
     await selectOption(user, 'cos');
     await enterValue(user, 'Amplitude a', '2');
     await pressCalculate(user);
-    const originalFormulas = listSpokenFormulas();
+    const originalFormulas = listSpokenFormulas(screen.getByTestId('answer'));
     await pressButton(user, 'Back');
     await selectOption(user, 'sin');
     await calculateAndGoBack(user);
@@ -70,7 +65,7 @@ describe('loading an entry', () => {
 
     await user.press(listRows()[2]);
 
-    expect(listSpokenFormulas()).toEqual(originalFormulas);
+    expect(listSpokenFormulas(screen.getByTestId('answer'))).toEqual(originalFormulas);
   });
 
   test('check 7: going back from its result shows the inputs in the Calculator', async () => {

@@ -3,6 +3,9 @@ import { type Locator, type Page } from '@playwright/test';
 const SWIPE_STEP_COUNT = 8;
 const SWIPE_STEP_LENGTH = 16;
 
+/** Releasing a moving finger starts a fling, and Chromium consumes the next tap to stop it. */
+const RELEASE_DELAY_MS = 150;
+
 export function getHistoryList(page: Page): Locator {
   return page.getByTestId('history-list');
 }
@@ -24,5 +27,6 @@ export async function swipeRowLeft(row: Locator): Promise<void> {
     const touchPoints = [{ x: center.x - stepIndex * SWIPE_STEP_LENGTH, y: center.y }];
     await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
+  await row.page().waitForTimeout(RELEASE_DELAY_MS);
   await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

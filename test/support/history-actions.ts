@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, type userEvent, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
-// The published `jest-utils` entry point loads a second copy of the library, which recognizes no gesture of the app.
+// In Jest, `jest-utils` resolves to the compiled library, which rejects gestures created by its source.
 import { fireGestureHandler } from 'react-native-gesture-handler/src/jestUtils';
 
 import { pressButton } from './calculator-actions';
@@ -36,9 +36,15 @@ export function listRows() {
   return rows.sort((left, right) => getRowIndex(left) - getRowIndex(right));
 }
 
+export function listSpokenFormulas(container): string[] {
+  return within(container)
+    .getAllByRole('math')
+    .map((formula) => formula.props['aria-label']);
+}
+
 /** Returns the spoken function of each row, such as "2 times sine of x". */
 export function listRowFunctions(): string[] {
-  return listRows().map((row) => row.props.accessibilityLabel.split('. ')[0]);
+  return listRows().map((row) => listSpokenFormulas(row)[0]);
 }
 
 export async function swipeRowLeft(row) {

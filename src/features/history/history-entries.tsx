@@ -16,6 +16,7 @@ import { type ListOperations } from './use-list-operations';
 interface HistoryEntriesProps {
   list: LoadedList;
   operations: ListOperations;
+  selectedSort: HistorySort;
   onSelectSort: (sort: HistorySort) => void;
   onOpen: (inputs: CalculatorInputs) => void;
 }
@@ -24,6 +25,7 @@ interface HistoryEntriesProps {
 export function HistoryEntries({
   list,
   operations,
+  selectedSort,
   onSelectSort,
   onOpen,
 }: HistoryEntriesProps): ReactElement {
@@ -37,7 +39,7 @@ export function HistoryEntries({
         <SegmentedControl
           label={t('history.sortLabel')}
           options={HISTORY_SORTS.map((sort) => ({ value: sort, label: t(`history.sorts.${sort}`) }))}
-          selectedValue={list.sort}
+          selectedValue={selectedSort}
           onSelect={onSelectSort}
         />
       </View>

@@ -30,7 +30,7 @@ function FocusedHistoryScreen(): ReactElement {
   const colors = useColors();
   const navigation = useNavigation();
   const loadInputs = useSetAtom(loadInputsAtom);
-  const { state, dispatch, selectSort, retryLoad } = useHistoryList();
+  const { state, dispatch, selectedSort, selectSort, retryLoad } = useHistoryList();
   const operations = useListOperations(state, dispatch);
 
   /** Puts the filled Calculator below Result, so that going back shows the entry's inputs. */
@@ -70,7 +70,13 @@ function FocusedHistoryScreen(): ReactElement {
       );
     }
     return (
-      <HistoryEntries list={state} operations={operations} onSelectSort={selectSort} onOpen={openEntry} />
+      <HistoryEntries
+        list={state}
+        operations={operations}
+        selectedSort={selectedSort ?? state.sort}
+        onSelectSort={selectSort}
+        onOpen={openEntry}
+      />
     );
   }
 

@@ -1,7 +1,7 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { memo, type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type AccessibilityActionEvent, type AccessibilityProps } from 'react-native';
+import { type AccessibilityActionEvent, type AccessibilityProps, View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { type CalculatorInputs } from '@/math/input/calculator-inputs';
@@ -11,8 +11,8 @@ import { createStylesHook } from '@/ui/theme/create-styles-hook';
 import { RADIUS } from '@/ui/theme/metrics';
 import { AccentProvider } from '@/ui/theme/theme-context';
 
-import { CalculationRow } from './calculation-row';
-import { DeleteAction } from './delete-action';
+import { DeleteButton } from './delete-button';
+import { EntryRow } from './entry-row';
 import { summarizeEntry } from './entry-summary';
 import { type TimestampFormatter } from './timestamp-formatter';
 import { UnreadableRow } from './unreadable-row';
@@ -66,13 +66,15 @@ export const SwipeableEntry = memo(function SwipeableEntry({
       onSwipeableOpenStartDrag={handleSwipeStart}
       onSwipeableWillOpen={playSelectionHaptic}
       onSwipeableClose={handleClose}
-      renderRightActions={() => <DeleteAction isRevealed={isSwiped} onPress={() => onDelete(id)} />}
+      renderRightActions={() => (
+        <View style={styles.actionArea}>{isSwiped && <DeleteButton onPress={() => onDelete(id)} />}</View>
+      )}
       containerStyle={[styles.container, isFirst && styles.first, isLast && styles.last]}
       childrenContainerStyle={styles.foreground}
     >
       {summary ? (
         <AccentProvider fn={calculation.inputs.fn}>
-          <CalculationRow
+          <EntryRow
             {...accessibilityProps}
             calculation={calculation}
             summary={summary}
@@ -96,5 +98,7 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomRightRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
+  // The swipe measures this width before the button is mounted.
+  actionArea: { width: 88, backgroundColor: colors.error },
   foreground: { backgroundColor: colors.surface },
 }));

@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
+
+import { useForegroundListener } from '@/state/use-foreground-listener';
 
 export type TimestampFormatter = (timestamp: number) => { date: string; time: string };
 
@@ -28,15 +29,7 @@ export function createTimestampFormatter(now: Date, todayLabel: string, locale?:
 /** Renews the formatter when the app returns to the foreground, where the day or the time zone can differ. */
 export function useTimestampFormatter(): TimestampFormatter {
   const { t } = useTranslation();
-  const todayLabel = t('history.today');
-  const [formatter, setFormatter] = useState(() => createTimestampFormatter(new Date(), todayLabel));
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') setFormatter(() => createTimestampFormatter(new Date(), todayLabel));
-    });
-    return () => subscription.remove();
-  }, [todayLabel]);
-
-  return formatter;
+  const [now, setNow] = useState(() => new Date());
+  useForegroundListener(useCallback(() => setNow(new Date()), []));
+  return useMemo(() => createTimestampFormatter(now, t('history.today')), [now, t]);
 }

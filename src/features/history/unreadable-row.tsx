@@ -14,7 +14,7 @@ export function UnreadableRow(pressableProps: Omit<PressableProps, 'style'>): Re
   const colors = useColors();
   const rowStyles = useRowStyles();
   return (
-    <Touchable {...pressableProps} label={t('history.unreadable.title')} style={rowStyles.row}>
+    <Touchable {...pressableProps} label={null} style={rowStyles.row}>
       <View style={[rowStyles.tile, rowStyles.mutedTile]}>
         <CircleAlert size={22} color={colors.textMuted} />
       </View>

@@ -14,6 +14,8 @@ const selectedSortAtom = atom<HistorySort | null>(null);
 interface HistoryList {
   state: ListState;
   dispatch: Dispatch<ListEvent>;
+  /** Differs from `state.sort` until the first page in this order has loaded. */
+  selectedSort: HistorySort | null;
   selectSort: (sort: HistorySort) => void;
   retryLoad: () => void;
 }
@@ -56,5 +58,5 @@ export function useHistoryList(): HistoryList {
     setRetryCount(retryCount + 1);
   }
 
-  return { state, dispatch, selectSort, retryLoad };
+  return { state, dispatch, selectedSort, selectSort, retryLoad };
 }

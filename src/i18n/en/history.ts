@@ -5,7 +5,6 @@ export const history = {
   sorts: { newest: 'Newest', oldest: 'Oldest', function: 'Function' },
   today: 'Today',
   degrees: 'Degrees',
-  entryLabel: '{{formula}}. {{result}}. {{date}}, {{time}}',
   entryHint: 'Opens the result',
   unreadable: { title: 'This entry can’t be read', description: 'Swipe left to delete it.' },
   delete: 'Delete',

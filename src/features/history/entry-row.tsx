@@ -3,7 +3,6 @@ import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type PressableProps, View } from 'react-native';
 
-import { formatSpokenText } from '@/i18n/format-spoken-text';
 import { type Calculation } from '@/storage/calculation-row';
 import { AppText } from '@/ui/app-text';
 import { InlineFormula } from '@/ui/formula/inline-formula';
@@ -19,28 +18,16 @@ import { type TimestampFormatter } from './timestamp-formatter';
 /** Formulas wrap without a line limit, because an ellipsis would cut a number short. */
 const WRAPPING_PROPS = { numberOfLines: 0, style: { maxWidth: '100%' } } as const;
 
-const RESULT_TEXT_PROPS = { ...WRAPPING_PROPS, size: 'caption', color: 'textMuted' } as const;
+const RESULT_FORMULA_PROPS = { ...WRAPPING_PROPS, size: 'caption', color: 'textMuted' } as const;
 
-function formatSpokenResult(t: TFunction, result: ResultSummary): string {
+function renderResult(t: TFunction, result: ResultSummary): ReactElement {
   switch (result.kind) {
     case 'value':
-      return formatSpokenText(t, result.equation);
-    case 'pole':
-      return `${formatSpokenText(t, result.call)}: ${t('common.undefinedAtPole')}`;
-    case 'period':
-      return `${formatSpokenText(t, result.stepEquation)}: ${formatSpokenText(t, result.interval)}`;
-  }
-}
-
-function ResultText({ result }: { result: ResultSummary }): ReactElement {
-  const { t } = useTranslation();
-  switch (result.kind) {
-    case 'value':
-      return <InlineFormula expression={result.equation} {...RESULT_TEXT_PROPS} />;
+      return <InlineFormula expression={result.equation} {...RESULT_FORMULA_PROPS} />;
     case 'pole':
       return (
         <>
-          <InlineFormula expression={result.call} {...RESULT_TEXT_PROPS} />
+          <InlineFormula expression={result.call} {...RESULT_FORMULA_PROPS} />
           <AppText variant="caption" color="textMuted">
             {t('common.undefinedAtPole')}
           </AppText>
@@ -50,41 +37,35 @@ function ResultText({ result }: { result: ResultSummary }): ReactElement {
       return (
         <>
           <AppText variant="caption" color="textMuted">
-            <InlineFormula expression={result.stepEquation} {...RESULT_TEXT_PROPS} />:
+            <InlineFormula expression={result.stepEquation} {...RESULT_FORMULA_PROPS} />:
           </AppText>
-          <InlineFormula expression={result.interval} {...RESULT_TEXT_PROPS} />
+          <InlineFormula expression={result.interval} {...RESULT_FORMULA_PROPS} />
         </>
       );
   }
 }
 
-interface CalculationRowProps extends Omit<PressableProps, 'style'> {
+interface EntryRowProps extends Omit<PressableProps, 'style'> {
   calculation: Calculation;
   summary: EntrySummary;
   formatTimestamp: TimestampFormatter;
 }
 
-export function CalculationRow({
+export function EntryRow({
   calculation: { inputs, createdAt },
   summary,
   formatTimestamp,
   ...pressableProps
-}: CalculationRowProps): ReactElement {
+}: EntryRowProps): ReactElement {
   const { t } = useTranslation();
   const rowStyles = useRowStyles();
   const styles = useStyles();
   const { date, time } = formatTimestamp(createdAt);
-  const label = t('history.entryLabel', {
-    formula: formatSpokenText(t, summary.formula),
-    result: formatSpokenResult(t, summary.result),
-    date,
-    time,
-  });
 
   return (
     <Touchable
       {...pressableProps}
-      label={label}
+      label={null}
       accessibilityHint={t('history.entryHint')}
       style={rowStyles.row}
     >
@@ -102,9 +83,7 @@ export function CalculationRow({
             </View>
           )}
         </View>
-        <View style={styles.line}>
-          <ResultText result={summary.result} />
-        </View>
+        <View style={styles.line}>{renderResult(t, summary.result)}</View>
       </View>
       <AppText variant="captionMedium" color="textMuted" style={styles.timestamp}>
         {`${date}\n${time}`}
