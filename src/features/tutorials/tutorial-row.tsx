@@ -43,7 +43,7 @@ export function TutorialRow({ tutorial, onPress }: TutorialRowProps): ReactEleme
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
-  thumbnail: { width: 88, height: 50, borderRadius: RADIUS.small },
+  thumbnail: { width: 88, height: 50, borderRadius: RADIUS.small, backgroundColor: colors.accentTint },
   text: { flex: 1 },
   playBadge: { padding: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: colors.accentTint },
 }));

@@ -20,8 +20,8 @@ export const tutorials = {
     tangent:
       'The tangent is the sine divided by the cosine. Where the cosine is 0 it has no value: that is a pole, or vertical asymptote. It repeats every half turn.',
     amplitude:
-      'The factor a multiplies every height of the wave, and a negative a also flips it. The amplitude is the distance from the middle of the wave to a peak.',
+      'The factor in front of the sine multiplies every height, and a negative factor also flips the wave. The amplitude is the distance from its middle to a peak.',
     frequency:
-      'The frequency b says how many waves fit into 2π. The period is the length of one wave, so twice the frequency gives half the period.',
+      'The frequency says how many waves fit into 2π. The period is the length of one wave, so twice the frequency gives half the period.',
   },
 } as const;
