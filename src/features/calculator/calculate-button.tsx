@@ -3,6 +3,7 @@ import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BANNER_SIZE } from '@/services/ad-slot';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { createStylesHook } from '@/ui/theme/create-styles-hook';
 import { RADIUS, SPACING } from '@/ui/theme/metrics';
@@ -12,10 +13,9 @@ import { Touchable } from '@/ui/touchable';
 import { CalculateContext } from './calculate-context';
 
 const BUTTON_SIZE = 64;
-const AD_BANNER_HEIGHT = 50;
 
 /** Leaves room for the ad banner at all times, so that its arrival or collapse never moves the button. */
-const BOTTOM_OFFSET = AD_BANNER_HEIGHT + SPACING.xl;
+const BOTTOM_OFFSET = BANNER_SIZE.height + SPACING.xl;
 
 /** Bottom padding that lets content scroll clear of the button. */
 export const CALCULATE_BUTTON_CLEARANCE = BOTTOM_OFFSET + BUTTON_SIZE;

@@ -68,7 +68,7 @@ function LandscapeArrangement({ isKeypadOpen }: ArrangementProps): ReactElement 
           <ExplanationCard />
         </FormScrollView>
       </View>
-      <View style={{ width: keypadPaneWidth }}>
+      <View style={[styles.keypadPane, { width: keypadPaneWidth }]}>
         <Card style={[styles.landscapeCurve, { maxHeight: heightAboveButton }]}>
           <CurvePreview />
         </Card>
@@ -90,7 +90,7 @@ function TabletArrangement({ isKeypadOpen }: ArrangementProps): ReactElement {
             <CalculatorForm />
           </FormScrollView>
         </View>
-        <View style={{ width: keypadPaneWidth }}>
+        <View style={[styles.keypadPane, { width: keypadPaneWidth }]}>
           <ScrollView>
             <ExplanationCard />
           </ScrollView>
@@ -110,6 +110,7 @@ export const COMPONENT_BY_ARRANGEMENT: Record<Arrangement, ComponentType<Arrange
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
   panes: { flex: 1, flexDirection: 'row' },
+  keypadPane: { overflow: 'hidden' },
   previewCard: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
   buttonClearance: { paddingBottom: CALCULATE_BUTTON_CLEARANCE },
   landscapeCurve: { flex: 1, marginVertical: SPACING.sm },

@@ -11,7 +11,7 @@ import { playErrorHaptic } from '@/ui/haptics';
 
 import { showFieldErrorsAtom } from './editing/editing-atoms';
 import { type VisibleError, visibleErrorsAtom } from './editing/field-atoms';
-import { describeFieldError, getFieldLabel } from './field-text';
+import { describeFieldError, getFieldLabel } from './field-messages';
 
 function announceErrors(t: TFunction, errors: VisibleError[]): void {
   const sentences = errors.map(({ field, errorCode }) =>

@@ -10,6 +10,7 @@ import { Button } from '@/ui/button';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { SPACING } from '@/ui/theme/metrics';
 
+import { FieldCell } from './field-cell';
 import { FunctionSelector } from './function-selector';
 import { OptionSelectors } from './option-selectors';
 import { ValueField } from './value-field';
@@ -36,7 +37,9 @@ export function CalculatorForm(): ReactElement {
         {fieldRows.map((fields, rowIndex) => (
           <View key={rowIndex} style={styles.row}>
             {fields.map((field) => (
-              <ValueField key={field} field={field} />
+              <FieldCell key={field} field={field}>
+                <ValueField field={field} />
+              </FieldCell>
             ))}
           </View>
         ))}

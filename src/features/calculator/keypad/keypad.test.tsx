@@ -164,6 +164,16 @@ describe('opening and closing', () => {
     expect(getField('Value x')).toHaveProp('showSoftInputOnFocus', false);
   });
 
+  test('hides the ad banner without unmounting it', async () => {
+    const { user } = await renderApp();
+    const adBanner = await screen.findByTestId('ad-slot');
+
+    await user.press(getField('Value x'));
+
+    expect(adBanner).toBeOnTheScreen();
+    expect(adBanner).not.toBeVisible();
+  });
+
   test('closes on its hide key', async () => {
     const { user } = await renderWithAmplitude('2');
 

@@ -58,6 +58,8 @@ export function Keypad(): ReactElement {
       role="group"
       aria-label={t('calculator.keypad')}
       onAccessibilityEscape={closeKeypad}
+      // A pointer's default action would move the focus from the field to the key.
+      onPointerDown={(event) => event.preventDefault()}
       style={[styles.keypad, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}
     >
       <View style={styles.row}>
