@@ -42,6 +42,17 @@ test('moves the focus to the next field on Next', async ({ page }) => {
   await expect(getField(page, 'Frequency b')).toBeFocused();
 });
 
+test('scrolls back to the function selector when the keypad closes', async ({ page }) => {
+  const sineOption = page.getByRole('radio', { name: 'sin', exact: true });
+  await pressButton(page, 'More options');
+  await getField(page, 'Phase c').tap();
+  await expect(sineOption).not.toBeInViewport();
+
+  await pressButton(page, 'Hide keypad');
+
+  await expect(sineOption).toBeInViewport(ENTIRELY);
+});
+
 test.describe('on a 320 × 568 screen', () => {
   test.use({ deviceName: 'small-phone' });
 

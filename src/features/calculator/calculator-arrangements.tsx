@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -101,11 +101,19 @@ function TabletArrangement({ isKeypadOpen }: ArrangementProps): ReactElement {
   );
 }
 
-export const COMPONENT_BY_ARRANGEMENT: Record<Arrangement, ComponentType<ArrangementProps>> = {
+const COMPONENT_BY_ARRANGEMENT: Record<Arrangement, ComponentType<ArrangementProps>> = {
   portrait: PortraitArrangement,
   landscape: LandscapeArrangement,
   tablet: TabletArrangement,
 };
+
+/** Memoized, because the router renders the screen again whenever it gains or loses the focus. */
+export const ArrangedContent = memo(function ArrangedContent({
+  isKeypadOpen,
+}: ArrangementProps): ReactElement {
+  const ArrangementComponent = COMPONENT_BY_ARRANGEMENT[useCalculatorLayout().arrangement];
+  return <ArrangementComponent isKeypadOpen={isKeypadOpen} />;
+});
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },

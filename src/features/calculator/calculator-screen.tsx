@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSubmitCalculation } from '@/state/use-submit-calculation';
 import { Screen } from '@/ui/screen';
@@ -8,10 +9,10 @@ import { AccentProvider } from '@/ui/theme/theme-context';
 
 import { CalculateButton } from './calculate-button';
 import { CalculateContext } from './calculate-context';
-import { COMPONENT_BY_ARRANGEMENT } from './calculator-arrangements';
+import { ArrangedContent } from './calculator-arrangements';
 import { functionNameAtom, isKeypadOpenAtom } from './editing/field-atoms';
 import { useKeypadDismissal } from './keypad/use-keypad-dismissal';
-import { MAX_CALCULATOR_WIDTH, useCalculatorLayout } from './use-calculator-layout';
+import { MAX_CALCULATOR_WIDTH } from './use-calculator-layout';
 import { useValidatedAction } from './use-validated-action';
 
 interface CalculatorScreenProps {
@@ -22,9 +23,11 @@ interface CalculatorScreenProps {
 export function CalculatorScreen({ adBanner }: CalculatorScreenProps): ReactElement {
   const fn = useAtomValue(functionNameAtom);
   const isKeypadOpen = useAtomValue(isKeypadOpenAtom);
-  const ArrangedContent = COMPONENT_BY_ARRANGEMENT[useCalculatorLayout().arrangement];
+  const insets = useSafeAreaInsets();
   const calculate = useValidatedAction(useSubmitCalculation());
   useKeypadDismissal();
+
+  const bannerStyle = { marginLeft: -insets.left, marginRight: -insets.right };
 
   return (
     <AccentProvider fn={fn}>
@@ -35,7 +38,7 @@ export function CalculatorScreen({ adBanner }: CalculatorScreenProps): ReactElem
             {!isKeypadOpen && <CalculateButton />}
           </CalculateContext>
           {/* The banner stays mounted, because each mount requests a new ad. */}
-          <View aria-hidden={isKeypadOpen} style={isKeypadOpen && styles.collapsed}>
+          <View aria-hidden={isKeypadOpen} style={[bannerStyle, isKeypadOpen && styles.collapsed]}>
             {adBanner}
           </View>
         </View>
@@ -45,6 +48,6 @@ export function CalculatorScreen({ adBanner }: CalculatorScreenProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, width: '100%', maxWidth: MAX_CALCULATOR_WIDTH, alignSelf: 'center', overflow: 'hidden' },
+  body: { flex: 1, width: '100%', maxWidth: MAX_CALCULATOR_WIDTH, alignSelf: 'center' },
   collapsed: { height: 0, overflow: 'hidden' },
 });

@@ -47,7 +47,7 @@ export function useCalculatorLayout(): CalculatorLayout {
   const keypadPaneWidth = Math.round(width * KEYPAD_PANE_WIDTH_RATIO);
   const formulaPaneWidth = arrangement === 'landscape' ? width - keypadPaneWidth : width;
   const isTall = height >= MIN_TALL_WINDOW_HEIGHT;
-  const phoneCurveHeight = isTall ? 152 : 112;
+  const phoneCurveHeight = isTall ? 144 : 112;
 
   return {
     arrangement,

@@ -41,6 +41,15 @@ export function FormScrollView({ children }: { children: ReactNode }): ReactElem
     });
   }, [isMotionReduced]);
 
+  // Once no field is active or invalid, the form returns to the position that it had before.
+  const hasTarget = targetField !== undefined;
+  useEffect(() => {
+    if (!hasTarget) return;
+    const scrollView = scrollViewRef.current;
+    const previousOffset = scrollOffsetRef.current;
+    return () => scrollView?.scrollTo({ y: previousOffset, animated: !isMotionReduced });
+  }, [hasTarget, isMotionReduced]);
+
   useEffect(scrollToTarget, [scrollToTarget, targetField, visibleErrors]);
 
   return (
