@@ -90,6 +90,16 @@ describe('the ad slot', () => {
     expect(screen.getByText('Banner ad')).toBeVisible();
   });
 
+  test('opens no second consent form on foreground', async () => {
+    const adSlot = createPlaceholderAdSlot();
+    jest.spyOn(adSlot, 'initialize').mockReturnValue(new Promise(() => undefined));
+    await renderApp({ services: { adSlot } });
+
+    await returnFromBackground();
+
+    expect(adSlot.initialize).toHaveBeenCalledTimes(1);
+  });
+
   test('collapses when consent is withdrawn in the privacy options form', async () => {
     const { user, services } = await launchWithAds({ isPrivacyOptionsRequired: true });
     jest

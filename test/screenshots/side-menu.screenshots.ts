@@ -22,6 +22,6 @@ test('side menu after the community link fails', async ({ page }) => {
 
   await selectMenuItem(page, 'Community');
 
-  await expect(page.getByText('Couldn’t open your browser')).toBeVisible();
+  await expect(page.getByText('Couldn’t open the link')).toBeVisible();
   await saveScreenshot(page, 'side-menu-link-failed');
 });

@@ -32,7 +32,7 @@ function PrivacyPolicyRow(): ReactElement {
       icon={ShieldCheck}
       label={t('about.privacyPolicy')}
       onPress={runAction}
-      errorMessage={hasFailed ? t('common.linkFailed', { url: privacyPolicyUrl }) : undefined}
+      errorMessage={hasFailed ? t('common.linkFailed') : undefined}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { atom, useAtom, useStore, useAtomValue } from 'jotai';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 import { type AdConsent } from '@/services/ad-slot';
 import { useServices } from '@/services/services-context';
@@ -16,10 +16,13 @@ export function useAdsInitialization(): void {
   const { adSlot } = useServices();
   const atomStore = useStore();
   const areAdsEnabled = useAtomValue(adsRemovedAtom) === false;
+  const isInitializing = useRef(false);
 
   const initializeAds = useCallback(async () => {
-    if (!areAdsEnabled || atomStore.get(adConsentAtom)?.canRequestAds) return;
+    if (!areAdsEnabled || isInitializing.current || atomStore.get(adConsentAtom)?.canRequestAds) return;
+    isInitializing.current = true;
     atomStore.set(adConsentAtom, await adSlot.initialize().catch(() => NO_CONSENT));
+    isInitializing.current = false;
   }, [adSlot, areAdsEnabled, atomStore]);
 
   useEffect(() => {

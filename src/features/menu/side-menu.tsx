@@ -28,7 +28,7 @@ function CommunityItem(): ReactElement {
   return (
     <>
       <MenuItem label={t('menu.community')} icon={MessagesSquare} isExternal onPress={openCommunity} />
-      {hasFailed && <Notice severity="error" message={t('common.linkFailed', { url: communityUrl })} />}
+      {hasFailed && <Notice severity="error" message={t('common.linkFailed')} />}
     </>
   );
 }

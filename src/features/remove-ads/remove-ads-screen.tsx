@@ -18,6 +18,13 @@ const BENEFIT_NAMES = ['noBanners', 'payOnce', 'restorable'] as const;
 // Window heights below which the buttons would start off screen.
 const MIN_HEIGHT_FOR_WAVE = 720;
 const MIN_HEIGHT_FOR_SINGLE_COLUMN = 500;
+/** In a taller window, buttons at the bottom edge would be far from the offer. */
+const MAX_HEIGHT_FOR_BOTTOM_CONTROLS = 1000;
+
+function selectLayout(width: number, height: number): 'twoColumns' | 'fullColumn' | 'packedColumn' {
+  if (width > height && height < MIN_HEIGHT_FOR_SINGLE_COLUMN) return 'twoColumns';
+  return height > MAX_HEIGHT_FOR_BOTTOM_CONTROLS ? 'packedColumn' : 'fullColumn';
+}
 
 function BenefitList(): ReactElement {
   const { t } = useTranslation();
@@ -39,13 +46,13 @@ function BenefitList(): ReactElement {
 export function RemoveAdsScreen(): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const hasTwoColumns = width > height && height < MIN_HEIGHT_FOR_SINGLE_COLUMN;
-  const sectionStyle = [styles.section, hasTwoColumns && styles.column];
+  const layout = selectLayout(width, height);
+  const sectionStyle = [styles.section, layout === 'twoColumns' && styles.column];
 
   return (
     <Screen>
       <ScreenHeader title={t('removeAds.title')} leadingButton="menu" />
-      <ScreenScrollView contentContainerStyle={hasTwoColumns ? styles.twoColumns : styles.singleColumn}>
+      <ScreenScrollView contentContainerStyle={styles[layout]}>
         <View style={sectionStyle}>
           <OfferHero hasWave={height >= MIN_HEIGHT_FOR_WAVE} />
           <BenefitList />
@@ -59,8 +66,9 @@ export function RemoveAdsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  singleColumn: { justifyContent: 'space-between' },
-  twoColumns: { flexDirection: 'row', maxWidth: '100%', gap: SPACING.lg },
+  fullColumn: { justifyContent: 'space-between' },
+  packedColumn: { gap: SPACING.xl },
+  twoColumns: { flexGrow: 0, flexDirection: 'row', maxWidth: '100%', gap: SPACING.lg },
   section: { gap: SPACING.md },
   column: { flex: 1 },
   // A notice appears above the buttons without moving them.

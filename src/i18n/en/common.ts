@@ -4,7 +4,7 @@ export const common = {
   back: 'Back',
   backToCalculator: 'Back to Calculator',
   opensInBrowser: 'Opens in your browser',
-  linkFailed: 'Couldn’t open your browser. The address is {{url}}',
+  linkFailed: 'Couldn’t open the link. Check that a browser is available, then try again.',
   retry: 'Retry',
   tryAgain: 'Try again',
   undefinedAtPole: 'undefined (pole)',

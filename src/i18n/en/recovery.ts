@@ -5,6 +5,6 @@ export const recovery = {
   },
   notFound: {
     title: 'Page not found',
-    description: 'This link doesn’t lead anywhere in the app.',
+    description: 'This link doesn’t lead anywhere. It may be mistyped or out of date.',
   },
 } as const;

@@ -4,7 +4,7 @@ export const removeAds = {
   benefits: {
     noBanners: 'No banners, anywhere',
     payOnce: 'Pay once, no subscription',
-    restorable: 'Restore it with your store account',
+    restorable: 'Restore it on a new phone',
   },
   loadingPrice: 'Loading the price…',
   buy: 'Buy',
