@@ -20,6 +20,11 @@ interface InlineFormulaProps extends Omit<TextProps, 'children'> {
   color?: ColorName;
 }
 
+/** With a no-break space after `=` and `≈`, a wrapped line starts with the operator. */
+function preventBreaksAfterRelations(text: string): string {
+  return text.replace(/([=≈]) /g, '$1\u00A0');
+}
+
 /** Sets `expression` as one `Text` with italic variables and `/` for fractions. It can be nested in `AppText`. */
 export function InlineFormula({
   expression,
@@ -37,7 +42,7 @@ export function InlineFormula({
       aria-label={formatSpokenText(t, expression)}
       numberOfLines={1}
       {...textProps}
-      spans={splitIntoSpans(formatPlainText(expression), false)}
+      spans={splitIntoSpans(preventBreaksAfterRelations(formatPlainText(expression)), false)}
       style={[
         { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO), color: colors[color] },
         style,
