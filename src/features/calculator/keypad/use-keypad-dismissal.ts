@@ -1,7 +1,7 @@
-import { useFocusEffect } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useDrawerStatus } from 'expo-router/drawer';
 import { useAtomValue, useSetAtom } from 'jotai';
-import { startTransition, useCallback, useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { AppState, BackHandler, Platform } from 'react-native';
 
 import { closeKeypadAtom, isKeypadOpenAtom } from '../editing/field-atoms';
@@ -10,18 +10,13 @@ import { closeKeypadAtom, isKeypadOpenAtom } from '../editing/field-atoms';
 export function useKeypadDismissal(): void {
   const isKeypadOpen = useAtomValue(isKeypadOpenAtom);
   const closeKeypad = useSetAtom(closeKeypadAtom);
+  // Deferred, so that the next screen renders before the keypad closes.
+  const isScreenFocused = useDeferredValue(useIsFocused());
   const isMenuOpen = useDrawerStatus() === 'open';
 
   useEffect(() => {
-    if (isKeypadOpen && isMenuOpen) closeKeypad();
-  }, [isKeypadOpen, isMenuOpen, closeKeypad]);
-
-  useFocusEffect(
-    useCallback(() => {
-      // The transition lets the next screen render first.
-      return () => startTransition(closeKeypad);
-    }, [closeKeypad]),
-  );
+    if (isKeypadOpen && (isMenuOpen || !isScreenFocused)) closeKeypad();
+  }, [isKeypadOpen, isMenuOpen, isScreenFocused, closeKeypad]);
 
   // Android opens the system keyboard on resume if a field still has the focus.
   useEffect(() => {
