@@ -9,7 +9,9 @@ export default function DrawerLayout(): ReactElement {
   return (
     <Drawer
       backBehavior="firstRoute"
-      drawerContent={(contentProps) => <SideMenu {...contentProps} />}
+      drawerContent={({ state, navigation }) => (
+        <SideMenu currentRouteName={state.routes[state.index]?.name} navigation={navigation} />
+      )}
       // On History, the drawer's swipe would compete with the swipe of a row.
       screenOptions={({ route }) => ({ ...drawerOptions, swipeEnabled: route.name !== 'history' })}
     >

@@ -24,9 +24,7 @@ type LoadStatus = 'loading' | 'loaded' | 'failed';
 export function AdBanner(): ReactElement {
   const styles = useStyles();
   const { Banner } = useServices().adSlot;
-  const insets = useSafeAreaInsets();
-  // The negative margins extend the strip over the side insets that `Screen` applies.
-  const insetStyle = { paddingBottom: insets.bottom, marginLeft: -insets.left, marginRight: -insets.right };
+  const insetStyle = { paddingBottom: useSafeAreaInsets().bottom };
   const areAdsEnabled = useAtomValue(adsRemovedAtom) === false;
   const consent = useAtomValue(adConsentAtom);
   const [loadStatus, setLoadStatus] = useState<LoadStatus>('loading');

@@ -4,7 +4,7 @@ import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,7 +33,16 @@ function CommunityItem(): ReactElement {
   );
 }
 
-export function SideMenu({ state, navigation }: DrawerContentComponentProps): ReactElement {
+interface SideMenuProps {
+  currentRouteName: string | undefined;
+  navigation: DrawerContentComponentProps['navigation'];
+}
+
+/** Memoized, because the drawer renders again on every navigation of the stack around it. */
+export const SideMenu = memo(function SideMenu({
+  currentRouteName,
+  navigation,
+}: SideMenuProps): ReactElement {
   const { t } = useTranslation();
   const drawerStatus = useDrawerStatus();
   const isCompact = useWindowDimensions().height < COMPACT_HEADER_BREAKPOINT;
@@ -41,7 +50,7 @@ export function SideMenu({ state, navigation }: DrawerContentComponentProps): Re
   const insetStyle = { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left };
 
   const getRouteProps = (routeName: string): { isCurrent: boolean; onPress: () => void } => ({
-    isCurrent: state.routes[state.index]?.name === routeName,
+    isCurrent: routeName === currentRouteName,
     onPress: () => {
       navigation.navigate(routeName);
       // Navigating to the current route leaves the drawer open.
@@ -68,7 +77,7 @@ export function SideMenu({ state, navigation }: DrawerContentComponentProps): Re
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   menu: { flex: 1 },
