@@ -3,7 +3,7 @@ import { type Locator, type Page } from '@playwright/test';
 /** A position in fractions of an element's width and height. */
 type RelativePoint = [x: number, y: number];
 
-interface FingerPath {
+export interface FingerPath {
   from: RelativePoint;
   to: RelativePoint;
 }
@@ -18,6 +18,8 @@ export function getCircle(page: Page): Locator {
 
 export async function openExplore(page: Page, inputs: Record<string, string> = {}): Promise<void> {
   await page.goto(`/explore?${new URLSearchParams(inputs)}`);
+  // Chromium would otherwise go back in its history after a drag to the right.
+  await page.addStyleTag({ content: 'html, body { overscroll-behavior: none }' });
   // The trial action waits until the layout is stable.
   await getGraph(page).tap({ trial: true });
 }

@@ -24,8 +24,8 @@ export function listLabelCollisions(labels, markerRects, size) {
   ]);
 }
 
-/** Converts a tick label such as `−5π/2`, `+2π·10⁻³¹` or `22.5°` to a number. An origin's symbol is 0. */
-export function parseTickLabel(text: string) {
+/** Converts a label such as `−5π/2`, `+2π·10⁻³¹` or `22.5°` to a number. An origin's symbol is 0. */
+export function parseNumberLabel(text: string) {
   if (text.includes('₀')) return 0;
   const [, sign, digits, pi, superscript = '⁰', denominator = '1'] =
     /^([+−]?)([\d.]*?)(π?)(?:·?10([⁻⁰¹²³⁴⁵⁶⁷⁸⁹]+))?°?(?:\/(\d+))?$/.exec(text);

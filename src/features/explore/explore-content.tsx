@@ -21,10 +21,10 @@ import { PlotCard } from './plot-card';
 import { Readout } from './readout';
 
 const SIDE_PANEL_WIDTH = 272;
-/** In a lower landscape window, the circle is beside the graph. */
-const MIN_STACKED_WINDOW_HEIGHT = 560;
+/** A lower window puts the circle beside the graph in landscape, and omits the equation in portrait. */
+const MIN_REGULAR_HEIGHT = 600;
 /** The least height in portrait, and width in landscape, of the readout and the plots. */
-const MIN_PLOT_PANE_SIZE = 330;
+const MIN_PLOT_PANE_SIZE = 304;
 
 interface ExploreContentProps {
   inputs: CalculatorInputs;
@@ -42,6 +42,7 @@ export function ExploreContent({ inputs, validatedInputs }: ExploreContentProps)
   const hasShiftSliders = useAtomValue(areOptionsOpenAtom) || hasOptionInEffect(inputs);
   const [parameterNames] = useState<ParameterName[]>(hasShiftSliders ? ['a', 'b', 'c', 'd'] : ['a', 'b']);
   const isLandscape = width > height;
+  const isLow = height < MIN_REGULAR_HEIGHT;
 
   return (
     <ExploreAtomContext value={stateAtom}>
@@ -55,12 +56,8 @@ export function ExploreContent({ inputs, validatedInputs }: ExploreContentProps)
         >
           <PaneWidthContext value={isLandscape ? safeAreaWidth - SIDE_PANEL_WIDTH - SPACING.sm : null}>
             <View style={styles.plotPane}>
-              <Readout />
-              <PlotCard
-                fn={inputs.fn}
-                angleUnit={inputs.angleUnit}
-                isSideBySide={isLandscape && height < MIN_STACKED_WINDOW_HEIGHT}
-              />
+              <Readout showsEquation={isLandscape || !isLow} />
+              <PlotCard fn={inputs.fn} angleUnit={inputs.angleUnit} isSideBySide={isLandscape && isLow} />
             </View>
           </PaneWidthContext>
           <View style={[styles.controlPane, isLandscape && styles.sidePanel]}>

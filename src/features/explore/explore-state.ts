@@ -94,6 +94,7 @@ export function resetView(state: ExploreState): ExploreState {
 
 /** Keeps x and the axes, unless the new function has a scale at which the axes cannot show it. */
 export function setParameter(state: ExploreState, name: ParameterName, text: string): ExploreState {
+  if (text === state.inputs[`${name}Text`]) return state;
   const inputs = { ...state.inputs, [`${name}Text`]: text };
   const validation = validateParameters(inputs);
   if (!validation.isValid) throw new RangeError(`text must be a valid value of ${name}, received "${text}"`);

@@ -1,6 +1,6 @@
-import House from 'lucide-react-native/icons/house';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { type TrigFunction } from '@/math/functions/trig-function';
 import { Card } from '@/ui/card';
 import { IconButton } from '@/ui/icon-button';
-import { MIN_TOUCH_TARGET, SPACING } from '@/ui/theme/metrics';
+import { SPACING } from '@/ui/theme/metrics';
 
 import { ExploreCircle } from './explore-circle';
 import { ExploreGraph } from './explore-graph';
@@ -17,51 +17,72 @@ import { useUpdateExploreState } from './explore-store';
 
 const ZOOM_STEP = 1.5;
 
-function ViewButtons(): ReactElement {
-  const { t } = useTranslation();
-  const updateState = useUpdateExploreState();
-  const applyZoom = (scale: number): void => updateState((state) => zoomView(state, scale));
-  return (
-    <View style={styles.buttons}>
-      <IconButton
-        label={t('explore.zoomIn')}
-        icon={Plus}
-        color="textMuted"
-        onPress={() => applyZoom(ZOOM_STEP)}
-      />
-      <IconButton
-        label={t('explore.zoomOut')}
-        icon={Minus}
-        color="textMuted"
-        onPress={() => applyZoom(1 / ZOOM_STEP)}
-      />
-      <IconButton
-        label={t('explore.resetView')}
-        icon={House}
-        color="textMuted"
-        onPress={() => updateState(resetView)}
-      />
-    </View>
-  );
-}
-
 interface PlotCardProps extends Pick<TrigFunction, 'fn' | 'angleUnit'> {
   /** Puts the circle beside the graph instead of above it. */
   isSideBySide: boolean;
 }
 
-/** No touch area in the card reaches the screen's edges, where the system's back gesture starts. */
-export function PlotCard({ isSideBySide, ...circleProps }: PlotCardProps): ReactElement {
+function ZoomButtons(): ReactElement {
+  const { t } = useTranslation();
+  const updateState = useUpdateExploreState();
+  const zoomIn = (): void => updateState((state) => zoomView(state, ZOOM_STEP));
+  const zoomOut = (): void => updateState((state) => zoomView(state, 1 / ZOOM_STEP));
   return (
-    <Card style={[styles.card, isSideBySide && styles.row]}>
-      <View style={isSideBySide ? styles.circleBeside : styles.circleAbove}>
+    <>
+      <IconButton label={t('explore.zoomIn')} icon={ZoomIn} color="textMuted" onPress={zoomIn} />
+      <IconButton label={t('explore.zoomOut')} icon={ZoomOut} color="textMuted" onPress={zoomOut} />
+    </>
+  );
+}
+
+function ResetButton(): ReactElement {
+  const { t } = useTranslation();
+  const updateState = useUpdateExploreState();
+  return (
+    <IconButton
+      label={t('explore.resetView')}
+      icon={RotateCcw}
+      color="textMuted"
+      onPress={() => updateState(resetView)}
+    />
+  );
+}
+
+/** No area that takes a drag reaches the screen's edges, where the system's back gesture starts. */
+export function PlotCard({ isSideBySide, ...circleProps }: PlotCardProps): ReactElement {
+  const graph = (
+    <View style={styles.graph}>
+      <ExploreGraph />
+    </View>
+  );
+
+  if (isSideBySide) {
+    return (
+      <Card style={[styles.card, styles.row]}>
+        <View style={styles.circleBeside}>
+          <ExploreCircle {...circleProps} />
+        </View>
+        {graph}
+        <View style={styles.buttons}>
+          <ZoomButtons />
+          <ResetButton />
+        </View>
+      </Card>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.circleAbove, styles.row]}>
+        <View style={styles.buttons}>
+          <ResetButton />
+        </View>
         <ExploreCircle {...circleProps} />
-        {!isSideBySide && <ViewButtons />}
+        <View style={styles.buttons}>
+          <ZoomButtons />
+        </View>
       </View>
-      <View style={styles.graph}>
-        <ExploreGraph />
-      </View>
-      {isSideBySide && <ViewButtons />}
+      {graph}
     </Card>
   );
 }
@@ -69,13 +90,8 @@ export function PlotCard({ isSideBySide, ...circleProps }: PlotCardProps): React
 const styles = StyleSheet.create({
   card: { flex: 1, paddingTop: SPACING.xs, paddingRight: SPACING.xs },
   row: { flexDirection: 'row' },
-  circleAbove: {
-    flex: 7,
-    flexDirection: 'row',
-    minHeight: 3 * MIN_TOUCH_TARGET,
-    paddingLeft: MIN_TOUCH_TARGET + SPACING.xs,
-  },
-  circleBeside: { flex: 5, paddingLeft: SPACING.sm },
+  circleAbove: { flex: 7, paddingLeft: SPACING.xs },
+  circleBeside: { flex: 5, paddingLeft: SPACING.md },
   graph: { flex: 8 },
   buttons: { justifyContent: 'flex-end' },
 });

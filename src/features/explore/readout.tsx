@@ -67,11 +67,11 @@ function TracedPoint(): ReactElement {
 }
 
 /** The function, and the value and name of the traced point. */
-export function Readout(): ReactElement {
+export function Readout({ showsEquation }: { showsEquation: boolean }): ReactElement {
   const styles = useStyles();
   return (
     <View testID="readout" style={styles.readout}>
-      <Equation />
+      {showsEquation && <Equation />}
       <TracedPoint />
     </View>
   );

@@ -30,7 +30,8 @@ import { type AngleUnit, QUARTER_TURN } from '../numbers/angle-unit';
 const AXIS_LABEL_GAP = 14;
 const COORDINATE_GAPS = [12, 20, 30];
 const ANGLE_GAPS = [3, 8, 14, 22];
-const SEGMENT_GAPS = [6, 12, 20, 32];
+const SEGMENT_GAPS = [6, 12, 20, 32, 44];
+const CORNER_GAPS = [6, 30, 54];
 
 const QUARTER_TURN_INDICES = [0, 1, 2, 3];
 
@@ -57,14 +58,6 @@ export function createDisplayAngle({ reducedAngle }: AngleReduction, angleUnit: 
     reducedAngle.isRational() ? 'decimal' : 'fraction',
   );
   return reducedAngle.terms.length > 1 ? { ...angle, exact: null } : angle;
-}
-
-/** A number without π or ° would not be recognized as the angle, so it is given as `θ = 4`. */
-function formatAngleLabel(reduction: AngleReduction, angleUnit: AngleUnit): string {
-  const angle = createDisplayAngle(reduction, angleUnit);
-  const { text, isExact } = formatShortNumber(angle);
-  const hasAngleSymbol = angleUnit === 'degrees' || reduction.reducedAngle.isPiMultiple();
-  return isExact && hasAngleSymbol ? text : formatShortRelation('θ', angle);
 }
 
 function formatPointLabel(reduction: AngleReduction, angleUnit: AngleUnit): string {
@@ -106,6 +99,7 @@ export function layoutCircleLabels(
   const { fn, bounds, center } = frame;
   const { point, segment } = figure;
   const { reduction, angleUnit, showsCoordinates, measureText } = options;
+  const { reducedAngle, reducedRadians } = reduction;
   const obstacles = [createBoundingSquare(point, MARKER_RADIUS)];
   const strokes = [
     ...frame.lines,
@@ -126,6 +120,25 @@ export function layoutCircleLabels(
     return rect && { text, rect };
   }
 
+  /** A short angle with π or ° is beside its arc. Any other is named in a corner, as `θ = 2.5`. */
+  function addAngleLabel(): Label | null {
+    const angle = createDisplayAngle(reduction, angleUnit);
+    const { text, isExact } = formatShortNumber(angle);
+    if (isExact && (angleUnit === 'degrees' || reducedAngle.isPiMultiple())) {
+      const radians = reducedRadians / 2;
+      return addLabel(text, {
+        anchor: movePoint(center, radians, figure.arcRadius),
+        radians,
+        gaps: ANGLE_GAPS,
+      });
+    }
+    return addLabel(formatShortRelation('θ', angle), {
+      anchor: bounds,
+      radians: -Math.PI / 12,
+      gaps: CORNER_GAPS,
+    });
+  }
+
   function addSegmentLabel({ start, end, radians }: NonNullable<AngleFigure['segment']>): Label | null {
     const anchor = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
     return addLabel(`${fn} θ`, {
@@ -135,7 +148,6 @@ export function layoutCircleLabels(
     });
   }
 
-  const { reducedRadians } = reduction;
   const coordinates = showsCoordinates
     ? addLabel(formatPointLabel(reduction, angleUnit), {
         anchor: point,
@@ -143,11 +155,7 @@ export function layoutCircleLabels(
         gaps: COORDINATE_GAPS,
       })
     : null;
-  const angle = addLabel(formatAngleLabel(reduction, angleUnit), {
-    anchor: movePoint(center, reducedRadians / 2, figure.arcRadius),
-    radians: reducedRadians / 2,
-    gaps: ANGLE_GAPS,
-  });
+  const angle = addAngleLabel();
   const segmentLabel = segment && addSegmentLabel(segment);
   const axes = listAxisLabels(frame, options).filter(
     ({ rect }) =>

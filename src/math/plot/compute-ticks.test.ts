@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { computeTicks } from './compute-ticks';
 import { getXTickScale } from './tick-scale';
 import { anyInputs, assertForAll } from '../../../test/reference/arbitraries';
-import { parseTickLabel } from '../../../test/reference/plot-checks';
+import { parseNumberLabel } from '../../../test/reference/plot-checks';
 import { parseInputs } from '../../../test/reference/solve';
 import { getPeriod } from '../functions/trig-function';
 import { PiPolynomial } from '../numbers/pi-polynomial';
@@ -61,7 +61,7 @@ test('gives every tick the label of its own position', () => {
     const { ticks, origin, range } = computeXTicks(inputs, periodCount);
 
     const center = range.center.subtract(origin ?? PiPolynomial.ZERO).toNumber();
-    const errors = ticks.map(({ text, offset }) => Math.abs(parseTickLabel(text) - center - offset));
+    const errors = ticks.map(({ text, offset }) => Math.abs(parseNumberLabel(text) - center - offset));
     expect(Math.max(...errors) / range.span).toBeCloseTo(0, 8);
   });
 });

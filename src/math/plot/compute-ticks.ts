@@ -4,6 +4,8 @@ import { PiPolynomial } from '../numbers/pi-polynomial';
 
 /** From this many spans away from 0, a label would need more than about 7 digits. */
 const MAX_ABSOLUTE_DISTANCE = 2e5;
+/** Adjacent steps differ by a factor of up to 2.5, so this leaves a short axis at least two ticks. */
+const SHORT_AXIS_DIVISION_COUNT = 5;
 
 export interface Tick {
   /** From the center of the range. */
@@ -22,7 +24,7 @@ interface TickOptions {
   scale: TickScale;
   /** A value near the range and its symbol. It is used if absolute labels would be too long. */
   namedOrigin: { value: PiPolynomial; symbol: string };
-  /** The length of the axis and the least distance between ticks, in pixels. */
+  /** The length of the axis and the least distance between ticks on a long axis, in pixels. */
   axisLength: number;
   minSpacing: number;
   /** Returns the distance between ticks, in pixels, that a label needs. */
@@ -43,7 +45,13 @@ export function computeTicks(options: TickOptions): AxisTicks {
     return index === 0 ? namedOrigin.symbol : `+${text}`;
   }
 
-  for (const step of listTickSteps(scale, minSpacing * unitsPerPixel)) {
+  const steps = listTickSteps(
+    scale,
+    Math.min(minSpacing * unitsPerPixel, range.span / SHORT_AXIS_DIVISION_COUNT),
+  );
+  // A scale cannot be read from one tick, so a doubled dense step is preferred to a sparse round one.
+  const denseSteps = steps.filter((step) => step.toNumber() <= range.span / 2);
+  for (const step of [...denseSteps, ...denseSteps.map((denseStep) => denseStep.scale(2)), ...steps]) {
     const stepSize = step.toNumber();
     const firstIndex = Math.ceil((-range.span / 2 - originOffset) / stepSize);
     const lastIndex = Math.floor((range.span / 2 - originOffset) / stepSize);
