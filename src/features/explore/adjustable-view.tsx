@@ -1,9 +1,9 @@
-import { type ComponentPropsWithRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-interface AdjustableViewProps extends ComponentPropsWithRef<typeof View> {
+interface AdjustableViewProps extends ViewProps {
   /** The accessible name. */
   label: string;
   valueText: string;

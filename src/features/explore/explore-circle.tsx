@@ -13,6 +13,7 @@ import { useExploreValue, useUpdateExploreState } from './explore-store';
 import { createCircleGesture } from './gestures';
 
 const ESTIMATED_SIZE = { width: 270, height: 180 };
+const MIN_SIZE = 64;
 const CIRCLE_SPACING: CircleSpacing = { margin: { width: 16, height: 16 }, maxValue: 1.45 };
 
 function TracedCircleFigure(figureProps: Omit<CircleFigureProps, 'evaluation'>): ReactElement {
@@ -48,6 +49,6 @@ export const ExploreCircle = memo(function ExploreCircle({
 });
 
 const styles = StyleSheet.create({
-  box: { flex: 1 },
+  box: { flex: 1, minWidth: MIN_SIZE, minHeight: MIN_SIZE },
   figure: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -21,10 +21,11 @@ import { PlotCard } from './plot-card';
 import { Readout } from './readout';
 
 const SIDE_PANEL_WIDTH = 272;
+const MIN_PLOT_PANE_WIDTH = 320;
 /** A lower window puts the circle beside the graph in landscape, and omits the equation in portrait. */
 const MIN_REGULAR_HEIGHT = 600;
-/** The least height in portrait, and width in landscape, of the readout and the plots. */
-const MIN_PLOT_PANE_SIZE = 304;
+/** The sliders scroll rather than leave the plots and the readout less than these heights. */
+const MIN_HEIGHT = { plots: 220, readout: 84 };
 
 interface ExploreContentProps {
   inputs: CalculatorInputs;
@@ -43,6 +44,7 @@ export function ExploreContent({ inputs, validatedInputs }: ExploreContentProps)
   const [parameterNames] = useState<ParameterName[]>(hasShiftSliders ? ['a', 'b', 'c', 'd'] : ['a', 'b']);
   const isLandscape = width > height;
   const isLow = height < MIN_REGULAR_HEIGHT;
+  const plotPaneBasis = isLandscape ? MIN_PLOT_PANE_WIDTH : MIN_HEIGHT.plots + MIN_HEIGHT.readout * fontScale;
 
   return (
     <ExploreAtomContext value={stateAtom}>
@@ -55,7 +57,7 @@ export function ExploreContent({ inputs, validatedInputs }: ExploreContentProps)
           style={[styles.body, isLandscape ? styles.landscapeBody : styles.portraitBody, { paddingBottom }]}
         >
           <PaneWidthContext value={isLandscape ? safeAreaWidth - SIDE_PANEL_WIDTH - SPACING.sm : null}>
-            <View style={styles.plotPane}>
+            <View style={[styles.plotPane, { flexBasis: plotPaneBasis }]}>
               <Readout showsEquation={isLandscape || !isLow} />
               <PlotCard fn={inputs.fn} angleUnit={inputs.angleUnit} isSideBySide={isLandscape && isLow} />
             </View>
@@ -73,7 +75,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   portraitBody: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   landscapeBody: { flexDirection: 'row' },
-  plotPane: { flexGrow: 1, flexBasis: MIN_PLOT_PANE_SIZE },
+  plotPane: { flexGrow: 1 },
   controlPane: { flexShrink: 1, gap: SPACING.sm },
   sidePanel: { width: SIDE_PANEL_WIDTH },
 });

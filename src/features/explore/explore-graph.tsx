@@ -73,7 +73,8 @@ export const ExploreGraph = memo(function ExploreGraph(): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  box: { flex: 1 },
+  // The minimum leaves a plot beside the axis labels, however much room large text takes.
+  box: { flex: 1, minWidth: 140, minHeight: 72 },
   layers: { position: 'absolute', pointerEvents: 'none' },
   clip: { position: 'absolute', overflow: 'hidden' },
 });

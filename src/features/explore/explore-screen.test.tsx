@@ -40,7 +40,10 @@ function adjustValue(name: string, actionName: 'increment' | 'decrement') {
 
 /** Fires a gesture that becomes active without movement and then reports each of `updates`. */
 function fireGesture(testId: string, updates: object[]) {
-  const activeEvents = [{}, ...updates].map((update) => ({ ...update, state: State.ACTIVE }));
+  const activeEvents = [{ scale: 1, translationX: 0 }, ...updates].map((update) => ({
+    ...update,
+    state: State.ACTIVE,
+  }));
   act(() => fireGestureHandler(getByGestureTestId(testId), activeEvents));
 }
 

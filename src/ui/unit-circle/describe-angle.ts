@@ -16,7 +16,7 @@ function formatAngle(reduction: AngleReduction, angleUnit: AngleUnit): string {
   const text = formatShortRelation('θ', createDisplayAngle(reduction, angleUnit)).replaceAll(' ', '\u00A0');
   if (angleUnit === 'degrees' || !reduction.standardDegrees) return text;
   const degrees = buildAngle(convertDegrees(reduction.standardDegrees, 'degrees'), 'degrees');
-  return `${text} (${formatPlainText(degrees)})`;
+  return `${text}\u00A0(${formatPlainText(degrees)})`;
 }
 
 /** Returns a sentence on where the angle of `evaluation` is, and what follows for the function. */
