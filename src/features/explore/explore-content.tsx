@@ -35,7 +35,7 @@ interface ExploreContentProps {
 /** The plots are outside every scroll view, so their gestures never compete with scrolling. */
 export function ExploreContent({ inputs, validatedInputs }: ExploreContentProps): ReactElement {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const safeAreaWidth = useSafeAreaWidth();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
   const [stateAtom] = useState(() => atom(createExploreState(inputs, validatedInputs)));
