@@ -1,5 +1,8 @@
 import { type Locator, type Page } from '@playwright/test';
 
+/** A finger that is lifted while it moves starts a fling, after which Chromium suppresses the next tap. */
+const RELEASE_DELAY_MS = 120;
+
 /** A position in fractions of an element's width and height. */
 type RelativePoint = [x: number, y: number];
 
@@ -40,5 +43,6 @@ export async function dragFingers(element: Locator, paths: FingerPath[], stepCou
       touchPoints,
     });
   }
+  await element.page().waitForTimeout(RELEASE_DELAY_MS);
   await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

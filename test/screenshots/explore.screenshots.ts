@@ -71,6 +71,7 @@ test('explore with an x that the calculator does not accept', async ({ page }) =
   await dragFingers(getGraph(page), [{ from: [0.5, 0.5], to: [0.8, 0.5] }]);
   await page.getByRole('button', { name: 'Calculate with these values' }).tap();
 
+  await expect(page.getByRole('button', { name: 'Reset x' })).toBeVisible();
   await saveScreenshot(page, 'explore-unsupported-x');
 });
 

@@ -8,7 +8,7 @@ import { formatPlainText } from '@/math/expression/format-plain-text';
 import { type ParameterName } from '@/math/functions/trig-function';
 import { InlineFormula } from '@/ui/formula/inline-formula';
 import { playSelectionHaptic } from '@/ui/haptics';
-import { MIN_TOUCH_TARGET } from '@/ui/theme/metrics';
+import { MIN_TOUCH_TARGET, SPACING } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme-context';
 
 import { AdjustableView } from './adjustable-view';
@@ -79,6 +79,6 @@ export const ParameterSlider = memo(function ParameterSlider({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_TARGET },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: MIN_TOUCH_TARGET },
   slider: { flex: 1, height: MIN_TOUCH_TARGET },
 });
