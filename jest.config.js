@@ -21,6 +21,7 @@ function createPlatformProject(platform) {
     testPathIgnorePatterns: ['/node_modules/', ...MATH_TEST_DIRECTORIES],
     modulePathIgnorePatterns: ['<rootDir>/dist/'],
     setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.js'],
+    clearMocks: true,
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,

@@ -39,8 +39,11 @@ test('ends a motion exactly on its target', () => {
   expect(animation.drawFrame(11)).toContain('>x=10<');
 });
 
-test('shows the end layers only after the motion', () => {
+test('hides the end layers during the motion', () => {
   expect(animation.drawFrame(9)).not.toContain('result');
+});
+
+test('shows the end layers after the motion', () => {
   expect(animation.drawFrame(11)).toContain('result');
 });
 

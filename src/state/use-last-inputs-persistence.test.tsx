@@ -12,7 +12,7 @@ import { createTestStorage, createUnavailableStorage } from '../../test/support/
 jest.useFakeTimers();
 
 /** Mounts the hook with a new store, as a launch of the app does. */
-function launchApp(storage) {
+function mountHook(storage) {
   const store = createStore();
   renderHook(useLastInputsPersistence, {
     wrapper: ({ children }) => (
@@ -27,10 +27,10 @@ function launchApp(storage) {
 test('restores the form after a restart', async () => {
   const storage = createTestStorage();
   const changes = { fn: 'cot', mode: 'step', cText: '30', xText: '3//', nText: '2', angleUnit: 'degrees' };
-  launchApp(storage).set(editInputsAtom, changes);
+  mountHook(storage).set(editInputsAtom, changes);
   await jest.runAllTimersAsync();
 
-  const store = launchApp(storage);
+  const store = mountHook(storage);
   await jest.runAllTimersAsync();
 
   expect(store.get(calculatorInputsAtom)).toEqual({ ...EMPTY_INPUTS, ...changes });
@@ -39,7 +39,7 @@ test('restores the form after a restart', async () => {
 test('keeps text that is typed before the stored form is read', async () => {
   const storage = createTestStorage();
   await storage.settings.updateSettings({ lastInputs: { ...EMPTY_INPUTS, aText: '9', bText: '9' } });
-  const store = launchApp(storage);
+  const store = mountHook(storage);
 
   store.set(editInputsAtom, { aText: '2' });
   await jest.runAllTimersAsync();
@@ -47,10 +47,10 @@ test('keeps text that is typed before the stored form is read', async () => {
   expect(store.get(calculatorInputsAtom)).toEqual({ ...EMPTY_INPUTS, aText: '2' });
 });
 
-test('writes once for a burst of key presses', async () => {
+test('writes once for edits within the debounce interval', async () => {
   const storage = createTestStorage();
   const updateSpy = jest.spyOn(storage.settings, 'updateSettings');
-  const store = launchApp(storage);
+  const store = mountHook(storage);
 
   store.set(editInputsAtom, { aText: '1' });
   store.set(editInputsAtom, { aText: '12' });
@@ -61,7 +61,7 @@ test('writes once for a burst of key presses', async () => {
 
 test('writes without delay when the app moves to the background', async () => {
   const storage = createTestStorage();
-  launchApp(storage).set(editInputsAtom, { aText: '2' });
+  mountHook(storage).set(editInputsAtom, { aText: '2' });
   const [, appStateListener] = jest.mocked(AppState.addEventListener).mock.lastCall;
 
   appStateListener('background');
@@ -71,7 +71,7 @@ test('writes without delay when the app moves to the background', async () => {
 });
 
 test('keeps the form when the database does not open', async () => {
-  const store = launchApp(createUnavailableStorage());
+  const store = mountHook(createUnavailableStorage());
 
   store.set(editInputsAtom, { aText: '2' });
   await jest.runAllTimersAsync();

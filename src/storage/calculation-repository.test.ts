@@ -13,6 +13,10 @@ function listXTexts(entries) {
   return entries.map((entry) => entry.calculation.inputs.xText);
 }
 
+function listInputsNewestFirst(fn) {
+  return MULTI_PAGE_INPUTS.filter((inputs) => inputs.fn === fn).reverse();
+}
+
 async function fetchRemainingEntries(calculations, sort, cursor?) {
   const { entries, nextCursor } = await calculations.fetchPage(sort, cursor);
   return nextCursor
@@ -75,9 +79,7 @@ describe('sorting', () => {
 
   test('keeps the function order across pages', async () => {
     const { calculations } = await createStorageWithEntries(MULTI_PAGE_INPUTS);
-    const expectedInputs = ['sin', 'cos', 'tan'].flatMap((fn) =>
-      MULTI_PAGE_INPUTS.filter((inputs) => inputs.fn === fn).reverse(),
-    );
+    const expectedInputs = ['sin', 'cos', 'tan'].flatMap(listInputsNewestFirst);
 
     const entries = await fetchRemainingEntries(calculations, 'function');
 

@@ -1,18 +1,16 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { enterValue, pressButton, pressCalculate, selectOption } from '../support/calculator-actions';
-import { renderApp } from '../support/render-app';
+import {
+  enterValue,
+  pressCalculate,
+  renderAppWithOptionsOpen,
+  selectOption,
+} from '../support/calculator-actions';
 import { getRow, listAnswerFormulas, listRowFormulas } from '../support/result-queries';
-
-async function renderWithOptionsOpen() {
-  const { user } = await renderApp();
-  await pressButton(user, 'More options');
-  return user;
-}
 
 describe('3·sin(8·(x + 4)) + 5', () => {
   beforeEach(async () => {
-    const user = await renderWithOptionsOpen();
+    const { user } = await renderAppWithOptionsOpen();
     await selectOption(user, 'b times the sum of x and c');
     await enterValue(user, 'Amplitude a', '3');
     await enterValue(user, 'Frequency b', '8');
@@ -39,7 +37,7 @@ describe('3·sin(8·(x + 4)) + 5', () => {
 });
 
 test('2·sin(x) − 1 has the zeros π/6 + 2kπ and 5π/6 + 2kπ', async () => {
-  const user = await renderWithOptionsOpen();
+  const { user } = await renderAppWithOptionsOpen();
   await enterValue(user, 'Amplitude a', '2');
   await enterValue(user, 'Vertical shift d', '−1');
 
@@ -54,7 +52,7 @@ test('2·sin(x) − 1 has the zeros π/6 + 2kπ and 5π/6 + 2kπ', async () => {
 });
 
 test('sec(7π/6) is −2√3/3', async () => {
-  const user = await renderWithOptionsOpen();
+  const { user } = await renderAppWithOptionsOpen();
   await selectOption(user, 'sec');
   await enterValue(user, 'Value x', '7π/6');
 
@@ -65,7 +63,7 @@ test('sec(7π/6) is −2√3/3', async () => {
 
 describe('tan(90°)', () => {
   beforeEach(async () => {
-    const user = await renderWithOptionsOpen();
+    const { user } = await renderAppWithOptionsOpen();
     await selectOption(user, 'tan');
     await selectOption(user, 'Degrees');
     await enterValue(user, 'Value x', '90');

@@ -7,23 +7,23 @@ import {
   pressCalculate,
   selectOption,
 } from '../support/calculator-actions';
+import { listSpokenFormulas } from '../support/element-queries';
 import {
   deleteRow,
   listRowFunctions,
   listRows,
-  listSpokenFormulas,
   openHistory,
   pressClearAll,
-  waitForStorage,
 } from '../support/history-actions';
-import { renderApp } from '../support/render-app';
+import { createPendingPromise } from '../support/pending-promise';
+import { renderApp, waitForStorage } from '../support/render-app';
 import {
   createStorageWithEntries,
   createTestStorage,
   createUnavailableStorage,
+  rejectNextCall,
 } from '../support/test-storage';
 
-const THREE_ENTRIES = [{ fn: 'cos' }, { fn: 'sin' }, { fn: 'tan' }] as const;
 const NOT_SAVED_MESSAGE = 'Not saved to History.';
 
 async function calculateAndGoBack(user) {
@@ -106,7 +106,7 @@ describe('loading an entry', () => {
 
 describe('managing the history', () => {
   async function renderHistoryByFunction() {
-    const storage = await createStorageWithEntries([...THREE_ENTRIES]);
+    const storage = await createStorageWithEntries([{ fn: 'cos' }, { fn: 'sin' }, { fn: 'tan' }]);
     const { user } = await renderApp({ services: { storage } });
     await openHistory(user);
     await selectOption(user, 'Function');
@@ -140,7 +140,7 @@ describe('managing the history', () => {
 describe('saving a calculation', () => {
   async function renderWithOneFailingSave() {
     const storage = createTestStorage();
-    jest.spyOn(storage.calculations, 'saveCalculation').mockRejectedValueOnce(new Error('disk full'));
+    rejectNextCall(storage, 'saveCalculation');
     return renderApp({ services: { storage } });
   }
 
@@ -179,7 +179,7 @@ describe('saving a calculation', () => {
 
   test('shows the result while the save is pending', async () => {
     const storage = createTestStorage();
-    jest.spyOn(storage.calculations, 'saveCalculation').mockReturnValue(new Promise(() => {}));
+    jest.spyOn(storage.calculations, 'saveCalculation').mockReturnValue(createPendingPromise());
     const { user } = await renderApp({ services: { storage } });
 
     await pressCalculate(user);

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakePurchaseService, type FakeStoreState } from '../fakes/fake-purchase-service';
-import { returnFromBackground } from '../support/app-state';
 import { pressButton } from '../support/calculator-actions';
 import { selectMenuItem } from '../support/menu-actions';
 import { advanceTime, renderApp } from '../support/render-app';
+import { returnFromBackground } from '../support/system-events';
 
-const BUY = 'Buy for $2.99';
-const RESTORE = 'Restore purchases';
-const STORE_UNAVAILABLE = 'Store unavailable, try later';
+const BUY_LABEL = 'Buy for $2.99';
+const RESTORE_LABEL = 'Restore purchases';
+const UNAVAILABLE_MESSAGE = 'Store unavailable, try later';
 const STORE_DELAY_MS = 3000;
 
-async function openRemoveAds(storeState: Partial<FakeStoreState> = {}) {
+async function renderRemoveAds(storeState: Partial<FakeStoreState> = {}) {
   const purchaseService = new FakePurchaseService(storeState);
   const { user } = await renderApp({ initialUrl: '/remove-ads', services: { purchaseService } });
   return { user, purchaseService };
@@ -22,7 +22,7 @@ test('check 11: buying removes the banner', async () => {
   expect(screen.getByText('Banner ad')).toBeVisible();
 
   await selectMenuItem(user, 'Remove ads');
-  await pressButton(user, BUY);
+  await pressButton(user, BUY_LABEL);
   await pressButton(user, 'Back to Calculator');
 
   expect(screen.getByRole('heading', { name: 'Calculator' })).toBeVisible();
@@ -30,15 +30,15 @@ test('check 11: buying removes the banner', async () => {
 });
 
 test('check 11: Restore removes the banner after a reinstall', async () => {
-  const { user: firstUser, purchaseService } = await openRemoveAds();
-  await pressButton(firstUser, BUY);
+  const { user: firstUser, purchaseService } = await renderRemoveAds();
+  await pressButton(firstUser, BUY_LABEL);
   screen.unmount();
   purchaseService.state.isSignInRequired = true;
   const { user } = await renderApp({ services: { purchaseService } });
   expect(screen.getByText('Banner ad')).toBeVisible();
 
   await selectMenuItem(user, 'Remove ads');
-  await pressButton(user, RESTORE);
+  await pressButton(user, RESTORE_LABEL);
   await pressButton(user, 'Back to Calculator');
 
   expect(screen.getByRole('heading', { name: 'Calculator' })).toBeVisible();
@@ -46,37 +46,37 @@ test('check 11: Restore removes the banner after a reinstall', async () => {
 });
 
 describe('the price', () => {
-  test('must load before buying', async () => {
-    await openRemoveAds({ queryDelayMs: STORE_DELAY_MS });
+  test('disables the buy button while it loads', async () => {
+    await renderRemoveAds({ queryDelayMs: STORE_DELAY_MS });
 
     expect(screen.getByRole('button', { name: 'Loading the price…' })).toBeDisabled();
   });
 
   test('is replaced by a message when the store is unreachable', async () => {
-    await openRemoveAds({ isReachable: false });
+    await renderRemoveAds({ isReachable: false });
 
-    expect(screen.getByText(STORE_UNAVAILABLE)).toBeVisible();
+    expect(screen.getByText(UNAVAILABLE_MESSAGE)).toBeVisible();
     expect(screen.getByRole('button', { name: 'Buy' })).toBeDisabled();
   });
 
   test('loads on Retry once the store is reachable', async () => {
-    const { user, purchaseService } = await openRemoveAds({ isReachable: false });
+    const { user, purchaseService } = await renderRemoveAds({ isReachable: false });
     purchaseService.state.isReachable = true;
 
     await pressButton(user, 'Retry');
 
-    expect(screen.getByRole('button', { name: BUY })).toBeEnabled();
+    expect(screen.getByRole('button', { name: BUY_LABEL })).toBeEnabled();
   });
 });
 
 describe('a purchase', () => {
-  test('disables both buttons while the store works', async () => {
-    const { user } = await openRemoveAds({ purchaseDelayMs: STORE_DELAY_MS });
+  test('disables both buttons while its request is in progress', async () => {
+    const { user } = await renderRemoveAds({ purchaseDelayMs: STORE_DELAY_MS });
 
-    await pressButton(user, BUY);
+    await pressButton(user, BUY_LABEL);
 
     expect(screen.getByRole('button', { name: 'Waiting for the store…' })).toBeDisabled();
-    expect(screen.getByRole('button', { name: RESTORE })).toBeDisabled();
+    expect(screen.getByRole('button', { name: RESTORE_LABEL })).toBeDisabled();
   });
 
   test.each([
@@ -84,11 +84,11 @@ describe('a purchase', () => {
     ['pending', /waiting for approval/],
     ['cancelled', 'Purchase cancelled. You weren’t charged.'],
     ['refused', 'The store didn’t accept the purchase.'],
-    ['unavailable', STORE_UNAVAILABLE],
+    ['unavailable', UNAVAILABLE_MESSAGE],
   ] as const)('reports the outcome %s', async (purchaseOutcome, expectedMessage) => {
-    const { user } = await openRemoveAds({ purchaseOutcome });
+    const { user } = await renderRemoveAds({ purchaseOutcome });
 
-    await pressButton(user, BUY);
+    await pressButton(user, BUY_LABEL);
 
     expect(screen.getByText(expectedMessage)).toBeVisible();
   });
@@ -96,9 +96,9 @@ describe('a purchase', () => {
   test.each(['pending', 'cancelled', 'refused', 'unavailable'] as const)(
     'keeps the banner after the outcome %s',
     async (purchaseOutcome) => {
-      const { user } = await openRemoveAds({ purchaseOutcome });
+      const { user } = await renderRemoveAds({ purchaseOutcome });
 
-      await pressButton(user, BUY);
+      await pressButton(user, BUY_LABEL);
       await selectMenuItem(user, 'Calculator');
 
       expect(screen.getByText('Banner ad')).toBeVisible();
@@ -108,8 +108,8 @@ describe('a purchase', () => {
   test.each(['refused', 'unavailable'] as const)(
     'can be retried after the outcome %s',
     async (purchaseOutcome) => {
-      const { user, purchaseService } = await openRemoveAds({ purchaseOutcome });
-      await pressButton(user, BUY);
+      const { user, purchaseService } = await renderRemoveAds({ purchaseOutcome });
+      await pressButton(user, BUY_LABEL);
       purchaseService.state.purchaseOutcome = 'purchased';
 
       await pressButton(user, 'Retry');
@@ -119,17 +119,17 @@ describe('a purchase', () => {
   );
 
   test('can be repeated when the payment sheet closes without an outcome', async () => {
-    const { user, purchaseService } = await openRemoveAds();
+    const { user, purchaseService } = await renderRemoveAds();
     jest.spyOn(purchaseService, 'requestPurchase').mockResolvedValue();
 
-    await pressButton(user, BUY);
+    await pressButton(user, BUY_LABEL);
 
-    expect(screen.getByRole('button', { name: BUY })).toBeEnabled();
+    expect(screen.getByRole('button', { name: BUY_LABEL })).toBeEnabled();
   });
 
-  test('loses its message when the user leaves the screen', async () => {
-    const { user } = await openRemoveAds({ purchaseOutcome: 'cancelled' });
-    await pressButton(user, BUY);
+  test('clears its notice when the user leaves the screen', async () => {
+    const { user } = await renderRemoveAds({ purchaseOutcome: 'cancelled' });
+    await pressButton(user, BUY_LABEL);
 
     await selectMenuItem(user, 'About');
     await selectMenuItem(user, 'Remove ads');
@@ -140,8 +140,11 @@ describe('a purchase', () => {
 
 describe('a pending purchase', () => {
   test('removes the banner when it is confirmed while the Calculator is open', async () => {
-    const { user } = await openRemoveAds({ purchaseOutcome: 'pending', confirmationDelayMs: STORE_DELAY_MS });
-    await pressButton(user, BUY);
+    const { user } = await renderRemoveAds({
+      purchaseOutcome: 'pending',
+      confirmationDelayMs: STORE_DELAY_MS,
+    });
+    await pressButton(user, BUY_LABEL);
     await selectMenuItem(user, 'Calculator');
 
     await advanceTime(STORE_DELAY_MS);
@@ -150,18 +153,18 @@ describe('a pending purchase', () => {
   });
 
   test('from an earlier launch prevents a second purchase', async () => {
-    await openRemoveAds({ ownership: 'pending' });
+    await renderRemoveAds({ ownership: 'pending' });
 
-    expect(screen.getByRole('button', { name: BUY })).toBeDisabled();
+    expect(screen.getByRole('button', { name: BUY_LABEL })).toBeDisabled();
   });
 
   test('can be repeated after the store has declined it', async () => {
-    const { purchaseService } = await openRemoveAds({ ownership: 'pending' });
+    const { purchaseService } = await renderRemoveAds({ ownership: 'pending' });
     purchaseService.state.ownership = 'notOwned';
 
     await returnFromBackground();
 
-    expect(screen.getByRole('button', { name: BUY })).toBeEnabled();
+    expect(screen.getByRole('button', { name: BUY_LABEL })).toBeEnabled();
   });
 });
 
@@ -169,28 +172,28 @@ describe('a restore', () => {
   test.each([
     [{ ownership: 'owned', isSignInRequired: true }, 'Purchase restored. The ads are gone.'],
     [{ ownership: 'notOwned' }, /^Nothing to restore/],
-    [{ isReachable: false }, STORE_UNAVAILABLE],
+    [{ isReachable: false }, UNAVAILABLE_MESSAGE],
   ] as const)('reports the store state %j', async (storeState, expectedMessage) => {
-    const { user } = await openRemoveAds(storeState);
+    const { user } = await renderRemoveAds(storeState);
 
-    await pressButton(user, RESTORE);
+    await pressButton(user, RESTORE_LABEL);
 
     expect(screen.getByText(expectedMessage)).toBeVisible();
   });
 
   test('reports a cancelled sign-in', async () => {
-    const { user, purchaseService } = await openRemoveAds();
+    const { user, purchaseService } = await renderRemoveAds();
     jest.spyOn(purchaseService, 'restorePurchases').mockResolvedValue('cancelled');
 
-    await pressButton(user, RESTORE);
+    await pressButton(user, RESTORE_LABEL);
 
     expect(screen.getByText('Restore cancelled. Nothing has changed.')).toBeVisible();
   });
 
   test('can be retried after the store was unreachable', async () => {
-    const { user, purchaseService } = await openRemoveAds({ ownership: 'owned', isSignInRequired: true });
+    const { user, purchaseService } = await renderRemoveAds({ ownership: 'owned', isSignInRequired: true });
     purchaseService.state.isReachable = false;
-    await pressButton(user, RESTORE);
+    await pressButton(user, RESTORE_LABEL);
     purchaseService.state.isReachable = true;
 
     await pressButton(user, 'Retry');

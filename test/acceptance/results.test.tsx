@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { enterValue, pressButton, pressCalculate, selectOption } from '../support/calculator-actions';
+import { INCLUDE_HIDDEN } from '../support/element-queries';
 import { renderApp } from '../support/render-app';
 import { listAnswerFormulas, listRowFormulas } from '../support/result-queries';
 
@@ -60,9 +61,10 @@ describe('tan with x = π/2', () => {
   });
 
   test('check 5: draws dashed pole lines', () => {
-    const [poleLine] = within(screen.getByTestId('section-answer')).getAllByTestId('pole-line', {
-      includeHiddenElements: true,
-    });
+    const [poleLine] = within(screen.getByTestId('section-answer')).getAllByTestId(
+      'pole-line',
+      INCLUDE_HIDDEN,
+    );
 
     expect(poleLine).toHaveProp('strokeDasharray', [expect.anything(), expect.anything()]);
   });

@@ -1,18 +1,14 @@
-import { act, screen, within } from '@testing-library/react-native';
-import { DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
 
 import { pressButton } from '../support/calculator-actions';
 import { pressLink, selectMenuItem } from '../support/menu-actions';
-import { advanceTime, renderApp } from '../support/render-app';
+import { renderApp } from '../support/render-app';
+import { pressAndroidBackButton } from '../support/system-events';
 
 const LINK_FAILURE_MESSAGE = /^Couldn’t open the link/;
 
 const openUrl = jest.mocked(Linking.openURL);
-
-async function pressBackButton() {
-  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  await advanceTime();
-}
 
 beforeEach(() => {
   openUrl.mockReset().mockResolvedValue(true);
@@ -90,7 +86,7 @@ if (Platform.OS === 'android') {
       const { user } = await renderApp({ initialUrl: '/about' });
       await pressButton(user, 'Open menu');
 
-      await pressBackButton();
+      await pressAndroidBackButton();
 
       expect(screen.queryByLabelText('Main menu')).toBeNull();
       expect(screen.getByRole('heading', { name: 'About' })).toBeVisible();
@@ -101,7 +97,7 @@ if (Platform.OS === 'android') {
       await selectMenuItem(user, 'Remove ads');
       await selectMenuItem(user, 'About');
 
-      await pressBackButton();
+      await pressAndroidBackButton();
 
       expect(screen.getByRole('heading', { name: 'Calculator' })).toBeVisible();
     });

@@ -1,9 +1,7 @@
-import { screen, type userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { type FieldLabel, listKeyNames } from './key-names';
-import { advanceTime } from './render-app';
-
-type User = ReturnType<typeof userEvent.setup>;
+import { advanceTime, renderApp, type User } from './render-app';
 
 export function getField(label: FieldLabel) {
   return screen.getByLabelText(label);
@@ -33,4 +31,10 @@ export async function enterValue(user: User, label: FieldLabel, text: string) {
 export async function pressCalculate(user: User) {
   await pressButton(user, 'Calculate');
   await advanceTime();
+}
+
+export async function renderAppWithOptionsOpen() {
+  const app = await renderApp();
+  await pressButton(app.user, 'More options');
+  return app;
 }

@@ -1,15 +1,11 @@
-import { act, fireEvent, screen, type userEvent, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 // In Jest, `jest-utils` resolves to the compiled library, which rejects gestures created by its source.
 import { fireGestureHandler } from 'react-native-gesture-handler/src/jestUtils';
 
 import { pressButton } from './calculator-actions';
-import { advanceTime } from './render-app';
-
-type User = ReturnType<typeof userEvent.setup>;
-
-/** Long enough for WatermelonDB to start the writers that are queued behind another. */
-const WRITE_QUEUE_DELAY_MS = 10;
+import { listSpokenFormulas } from './element-queries';
+import { advanceTime, type User, waitForStorage } from './render-app';
 
 function findAncestor(element, predicate) {
   return predicate(element) ? element : findAncestor(element.parent, predicate);
@@ -17,10 +13,6 @@ function findAncestor(element, predicate) {
 
 function getRowIndex(row): number {
   return findAncestor(row, (element) => element.props.index !== undefined).props.index;
-}
-
-export async function waitForStorage() {
-  await advanceTime(WRITE_QUEUE_DELAY_MS);
 }
 
 export async function openHistory(user: User) {
@@ -34,12 +26,6 @@ export function listRows() {
     .getAllByRole('button')
     .filter((button) => button.props.accessibilityActions);
   return rows.sort((left, right) => getRowIndex(left) - getRowIndex(right));
-}
-
-export function listSpokenFormulas(container): string[] {
-  return within(container)
-    .getAllByRole('math')
-    .map((formula) => formula.props['aria-label']);
 }
 
 /** Returns the spoken function of each row, such as "2 times sine of x". */

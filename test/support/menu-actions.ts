@@ -1,9 +1,7 @@
-import { screen, type userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressButton } from './calculator-actions';
-import { advanceTime } from './render-app';
-
-type User = ReturnType<typeof userEvent.setup>;
+import { advanceTime, type User } from './render-app';
 
 export async function pressLink(user: User, name: string | RegExp) {
   await user.press(screen.getByRole('link', { name }));

@@ -10,6 +10,11 @@ import { createTestServices } from './create-test-services';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
+/** Long enough for WatermelonDB to start the writers that are queued behind another. */
+const WRITE_QUEUE_DELAY_MS = 10;
+
+export type User = ReturnType<typeof userEvent.setup>;
+
 interface RenderOptions {
   initialUrl?: string;
   services?: Partial<Services>;
@@ -18,6 +23,10 @@ interface RenderOptions {
 /** Runs the promise callbacks and the timers that are due within `durationMs`. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function waitForStorage() {
+  await advanceTime(WRITE_QUEUE_DELAY_MS);
 }
 
 function createWrapper(services: Services) {

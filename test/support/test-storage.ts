@@ -37,3 +37,8 @@ export function listNumberedInputs(entryCount: number): Partial<CalculatorInputs
     xText: String(index),
   }));
 }
+
+/** Makes the next call of `methodName` on the calculation repository reject. */
+export function rejectNextCall(storage, methodName) {
+  jest.spyOn(storage.calculations, methodName).mockRejectedValueOnce(new Error('disk I/O error'));
+}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
 import {
@@ -6,16 +7,12 @@ import {
   getField,
   pressButton,
   pressCalculate,
+  renderAppWithOptionsOpen,
   selectOption,
   typeOnKeypad,
 } from '../../../test/support/calculator-actions';
-import { advanceTime, renderApp } from '../../../test/support/render-app';
-
-async function renderWithOptions() {
-  const { user } = await renderApp();
-  await pressButton(user, 'More options');
-  return { user };
-}
+import { INCLUDE_HIDDEN } from '../../../test/support/element-queries';
+import { advanceTime, renderApp, waitForStorage } from '../../../test/support/render-app';
 
 describe('form', () => {
   test.each([
@@ -54,7 +51,18 @@ describe('form', () => {
     expect(screen).toHavePathname('/result');
   });
 
-  test('keeps all of a pasted text that is too long', async () => {
+  test('restores the inputs and the options after a restart', async () => {
+    const { user, services } = await renderAppWithOptionsOpen();
+    await enterValue(user, 'Phase c', 'π/3');
+    screen.unmount();
+    await waitForStorage();
+
+    await renderApp({ services: { storage: services.storage } });
+
+    expect(getField('Phase c')).toHaveDisplayValue('π/3');
+  });
+
+  test('does not truncate a pasted text that is too long', async () => {
     const { user } = await renderApp();
 
     await user.paste(getField('Frequency b'), '1'.repeat(40));
@@ -106,7 +114,13 @@ describe('errors', () => {
     );
   });
 
-  test('gives a screen reader the error as the hint of its field', async () => {
+  test('plays the error haptic', async () => {
+    await renderWithTwoErrors();
+
+    expect(Haptics.notificationAsync).toHaveBeenCalledWith(Haptics.NotificationFeedbackType.Error);
+  });
+
+  test('sets the error as the accessibility hint of its field', async () => {
     await renderWithTwoErrors();
 
     expect(screen.getByHintText('Can’t be 0')).toHaveAccessibleName('Frequency b');
@@ -146,7 +160,7 @@ describe('errors', () => {
   });
 
   test('clears the error about π in degrees on a switch to radians', async () => {
-    const { user } = await renderWithOptions();
+    const { user } = await renderAppWithOptionsOpen();
     await selectOption(user, 'Degrees');
     await enterValue(user, 'Phase c', 'π');
     await pressCalculate(user);
@@ -168,7 +182,7 @@ describe('options', () => {
   });
 
   test('shows 45 as the default x in degrees', async () => {
-    const { user } = await renderWithOptions();
+    const { user } = await renderAppWithOptionsOpen();
 
     await selectOption(user, 'Degrees');
 
@@ -176,18 +190,18 @@ describe('options', () => {
   });
 
   test('shows the unit in the fields x and c', async () => {
-    const { user } = await renderWithOptions();
+    const { user } = await renderAppWithOptionsOpen();
 
     await selectOption(user, 'Degrees');
 
-    expect(screen.getAllByText('deg', { includeHiddenElements: true })).toHaveLength(2);
+    expect(screen.getAllByText('deg', INCLUDE_HIDDEN)).toHaveLength(2);
   });
 
   test.each([
     ['tan', 'Radians', /repeats every π, with a pole \(vertical asymptote\) at π\/2/],
     ['sec', 'Degrees', /every odd multiple of 90°, and repeats every 360°/],
   ])('explains %s in %s', async (fn, unitName, expectedText) => {
-    const { user } = await renderWithOptions();
+    const { user } = await renderAppWithOptionsOpen();
 
     await selectOption(user, fn);
     await selectOption(user, unitName);
@@ -196,7 +210,7 @@ describe('options', () => {
   });
 
   test('returns to the basic function when the options are hidden', async () => {
-    const { user } = await renderWithOptions();
+    const { user } = await renderAppWithOptionsOpen();
     await selectOption(user, 'cot');
 
     await pressButton(user, 'Reset and hide options');
@@ -205,7 +219,7 @@ describe('options', () => {
   });
 
   test('closes the keypad when its field is hidden with the options', async () => {
-    const { user } = await renderWithOptions();
+    const { user } = await renderAppWithOptionsOpen();
     await user.press(getField('Vertical shift d'));
 
     await pressButton(user, 'Reset and hide options');

@@ -1,50 +1,38 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createAppStorage } from '@/storage/app-storage';
 import { PAGE_SIZE } from '@/storage/calculation-repository';
 import { createSqliteDriver } from '@/storage/sqlite-driver';
 
-import { returnFromBackground } from '../../../test/support/app-state';
 import { pressButton, selectOption } from '../../../test/support/calculator-actions';
+import { listSpokenFormulas } from '../../../test/support/element-queries';
 import {
   deleteRow,
   listRowFunctions,
   listRows,
-  listSpokenFormulas,
-  pressClearAll,
   scrollHistoryTo,
-  swipeRowLeft,
-  waitForStorage,
 } from '../../../test/support/history-actions';
-import { advanceTime, renderApp } from '../../../test/support/render-app';
+import { createPendingPromise } from '../../../test/support/pending-promise';
+import { advanceTime, waitForStorage } from '../../../test/support/render-app';
+import {
+  NEWEST_FIRST_FUNCTIONS,
+  renderHistory,
+  renderNumberedEntries,
+} from '../../../test/support/render-history';
+import { returnFromBackground } from '../../../test/support/system-events';
 import {
   createCalculation,
   createStorageWithEntries,
   createTestStorage,
   createUnavailableStorage,
   listNumberedInputs,
+  rejectNextCall,
 } from '../../../test/support/test-storage';
 
-const NEWEST_FIRST_FUNCTIONS = ['tangent of x', 'cosine of x', 'sine of x'];
 const UNREADABLE_LABEL = 'This entry can’t be read';
 
 /** Shows the last rows of the first page at the row height of the Jest set-up. */
 const FIRST_PAGE_END_OFFSET = (PAGE_SIZE - 5) * 73;
-
-function renderHistory(storage, otherServices = {}) {
-  return renderApp({ initialUrl: '/history', services: { storage, ...otherServices } });
-}
-
-async function renderNumberedEntries(entryCount = 3, otherServices = {}) {
-  const storage = await createStorageWithEntries(listNumberedInputs(entryCount));
-  const { user, services } = await renderHistory(storage, otherServices);
-  return { user, services, storage };
-}
-
-function rejectNextCall(storage, methodName) {
-  jest.spyOn(storage.calculations, methodName).mockRejectedValueOnce(new Error('disk I/O error'));
-}
 
 describe('a row', () => {
   const TWO_DAYS_MS = 48 * 60 * 60 * 1000;
@@ -70,7 +58,7 @@ describe('a row', () => {
     });
   });
 
-  test('speaks its formulas as math', async () => {
+  test('labels its formulas with spoken math', async () => {
     await renderHistory(await createStorageWithEntries([{ fn: 'cos', xText: '0' }]));
 
     expect(listSpokenFormulas(listRows()[0])).toEqual(['cosine of x', 'f of 0 equals 1']);
@@ -119,155 +107,6 @@ describe('sorting', () => {
   });
 });
 
-describe('swiping', () => {
-  test('deletes nothing by itself', async () => {
-    await renderNumberedEntries();
-
-    await swipeRowLeft(listRows()[0]);
-    await waitForStorage();
-
-    expect(listRowFunctions()).toEqual(NEWEST_FIRST_FUNCTIONS);
-  });
-
-  test('ignores a press on the swiped row', async () => {
-    const { user } = await renderNumberedEntries();
-    await swipeRowLeft(listRows()[0]);
-
-    await user.press(listRows()[0]);
-
-    expect(screen).toHavePathname('/history');
-  });
-
-  test('closes the open row when another one is swiped', async () => {
-    await renderNumberedEntries();
-    await swipeRowLeft(listRows()[0]);
-
-    await swipeRowLeft(listRows()[1]);
-
-    expect(screen.getAllByRole('button', { name: 'Delete' })).toHaveLength(1);
-  });
-});
-
-describe('deleting an entry', () => {
-  test('removes the swiped entry from the database', async () => {
-    const { user, storage } = await renderNumberedEntries();
-
-    await deleteRow(user, listRows()[1]);
-
-    const { entries } = await storage.calculations.fetchPage('oldest');
-    expect(entries.map((entry) => entry.calculation.inputs.fn)).toEqual(['sin', 'tan']);
-  });
-
-  test('leaves no recycled row open', async () => {
-    const { user } = await renderNumberedEntries(40);
-
-    await deleteRow(user, listRows()[0]);
-
-    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
-  });
-
-  test('is available as a screen-reader action', async () => {
-    await renderNumberedEntries();
-
-    fireEvent(listRows()[0], 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
-    await waitForStorage();
-
-    expect(listRowFunctions()).toEqual(['cosine of x', 'sine of x']);
-  });
-
-  test('is announced', async () => {
-    const { user } = await renderNumberedEntries();
-    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
-
-    await deleteRow(user, listRows()[0]);
-
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Calculation deleted');
-  });
-
-  test('shows the empty state after the last entry', async () => {
-    const { user } = await renderNumberedEntries(1);
-
-    await deleteRow(user, listRows()[0]);
-
-    expect(screen.getByText('No calculations yet.')).toBeVisible();
-  });
-});
-
-describe('a failed delete', () => {
-  async function renderFailedDelete() {
-    const { user, storage } = await renderNumberedEntries();
-    rejectNextCall(storage, 'deleteEntry');
-    await deleteRow(user, listRows()[0]);
-    return user;
-  }
-
-  test('shows a message', async () => {
-    await renderFailedDelete();
-
-    expect(screen.getByText(/Couldn’t delete that calculation/)).toBeVisible();
-  });
-
-  test('keeps the entry', async () => {
-    await renderFailedDelete();
-
-    expect(listRowFunctions()).toEqual(NEWEST_FIRST_FUNCTIONS);
-  });
-
-  test('can be retried', async () => {
-    const user = await renderFailedDelete();
-
-    await pressButton(user, 'Retry');
-    await waitForStorage();
-
-    expect(listRowFunctions()).toEqual(['cosine of x', 'sine of x']);
-  });
-});
-
-describe('"Clear all"', () => {
-  test.each([
-    [1, 'Delete 1 calculation?'],
-    [120, 'Delete all 120 calculations?'],
-  ])('states the count of %d in its confirmation', async (entryCount, title) => {
-    const { user, services } = await renderNumberedEntries(entryCount);
-
-    await pressClearAll(user);
-
-    expect(services.showConfirmDialog).toHaveBeenCalledWith(expect.objectContaining({ title }));
-  });
-
-  test.each([
-    [true, 0],
-    [false, 120],
-  ])('with the confirmation answered %s leaves %d of 120 entries', async (isConfirmed, expectedCount) => {
-    const { user, storage } = await renderNumberedEntries(120, {
-      showConfirmDialog: async () => isConfirmed,
-    });
-
-    await pressClearAll(user);
-
-    expect(await storage.calculations.countEntries()).toBe(expectedCount);
-  });
-
-  test('asks once on a double tap', async () => {
-    const showConfirmDialog = jest.fn(() => new Promise(() => {}));
-    const { user } = await renderNumberedEntries(3, { showConfirmDialog });
-
-    await pressClearAll(user);
-    await pressClearAll(user);
-
-    expect(showConfirmDialog).toHaveBeenCalledTimes(1);
-  });
-
-  test('shows a message when it fails', async () => {
-    const { user, storage } = await renderNumberedEntries();
-    rejectNextCall(storage, 'deleteAllEntries');
-
-    await pressClearAll(user);
-
-    expect(screen.getByText(/Couldn’t clear your history/)).toBeVisible();
-  });
-});
-
 describe('paging', () => {
   const OLDEST_ROW_NAME = /f of 0 equals/;
 
@@ -285,7 +124,7 @@ describe('paging', () => {
     expect(screen.getByRole('button', { name: OLDEST_ROW_NAME })).toBeVisible();
   });
 
-  test('appends a page that failed on retry', async () => {
+  test('appends the next page when its failed query is retried', async () => {
     const { user, storage } = await renderNumberedEntries(PAGE_SIZE + 1);
     rejectNextCall(storage, 'fetchPage');
     await scrollHistoryTo(FIRST_PAGE_END_OFFSET);
@@ -297,9 +136,9 @@ describe('paging', () => {
 });
 
 describe('loading', () => {
-  test('shows a placeholder while the first page is slow to load', async () => {
+  test('shows a placeholder while the query of the first page is pending', async () => {
     const storage = createTestStorage();
-    jest.spyOn(storage.calculations, 'fetchPage').mockReturnValue(new Promise(() => {}));
+    jest.spyOn(storage.calculations, 'fetchPage').mockReturnValue(createPendingPromise());
 
     await renderHistory(storage);
     await advanceTime(1000);

@@ -14,7 +14,7 @@ describe('an unknown link', () => {
     expect(screen.getByRole('heading', { name: 'Page not found' })).toBeVisible();
   });
 
-  test('leads back to the Calculator', async () => {
+  test('navigates to the Calculator', async () => {
     const { user } = await renderApp({ initialUrl: '/unknown/path' });
 
     await pressButton(user, 'Back to Calculator');
@@ -29,18 +29,18 @@ describe('a rendering error', () => {
     jest.spyOn(console, 'error').mockImplementation();
   });
 
-  function launchWithRenderFault(initialUrl: string) {
+  function renderWithRenderFault(initialUrl: string) {
     return renderApp({ initialUrl, services: { config: addRenderFault(createTestServices().config) } });
   }
 
   test('shows the error screen', async () => {
-    await launchWithRenderFault('/about');
+    await renderWithRenderFault('/about');
 
     expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
   });
 
-  test('leads back to the Calculator after navigation', async () => {
-    const { user } = await launchWithRenderFault('/');
+  test('navigates to the Calculator after navigation', async () => {
+    const { user } = await renderWithRenderFault('/');
     await selectMenuItem(user, 'About');
 
     await pressButton(user, 'Back to Calculator');
@@ -48,8 +48,8 @@ describe('a rendering error', () => {
     expect(screen.getByRole('heading', { name: 'Calculator' })).toBeVisible();
   });
 
-  test('leads back to the Calculator after a deep link', async () => {
-    const { user } = await launchWithRenderFault('/about');
+  test('navigates to the Calculator after a deep link', async () => {
+    const { user } = await renderWithRenderFault('/about');
 
     await pressButton(user, 'Back to Calculator');
 
@@ -57,7 +57,7 @@ describe('a rendering error', () => {
   });
 
   test('on another screen keeps the typed values', async () => {
-    const { user } = await launchWithRenderFault('/');
+    const { user } = await renderWithRenderFault('/');
     await enterValue(user, 'Amplitude a', '7');
     await selectMenuItem(user, 'About');
 

@@ -42,7 +42,7 @@ describe('QuantitiesCard', () => {
     ['Zeros', { fn: 'sec' }, 'The x-axis runs between the branches.'],
     ['Phase shift', { cText: '−1' }, 'to the right'],
     ['Symmetry', { cText: '1' }, 'Neither even nor odd'],
-  ])('shows the wording of %s for %j', async (label, inputs, expectedText) => {
+  ])('shows the note of %s for %j', async (label, inputs, expectedText) => {
     await renderComponent(<QuantitiesCard quantities={solveInputs(inputs).quantities} />);
 
     expect(getRow(label)).toHaveTextContent(expectedText, { exact: false });

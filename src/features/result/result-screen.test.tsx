@@ -5,7 +5,9 @@ import { EMPTY_INPUTS } from '@/math/input/calculator-inputs';
 import { openInputRoute } from '@/state/input-routes';
 
 import { getField, pressButton, pressCalculate } from '../../../test/support/calculator-actions';
-import { advanceTime, renderApp } from '../../../test/support/render-app';
+import { getSpokenTrace } from '../../../test/support/explore-actions';
+import { renderApp, waitForStorage } from '../../../test/support/render-app';
+import { rejectNextCall } from '../../../test/support/test-storage';
 
 const COSINE_URL = '/result?fn=cos&aText=2&bText=1/2&xText=-pi/3';
 
@@ -17,10 +19,18 @@ test('announces the answer to screen readers', async () => {
   );
 });
 
-test('mentions no shift for a function without one', async () => {
+test('shows no shift, midline or "+ 0" for a function without options', async () => {
   await renderApp({ initialUrl: COSINE_URL });
 
   expect(screen.queryByText(/shift|midline|\+\s0(?!\.)/i)).toBeNull();
+});
+
+test('opens Explore with the same inputs', async () => {
+  const { user } = await renderApp({ initialUrl: COSINE_URL });
+
+  await pressButton(user, 'Explore');
+
+  expect(getSpokenTrace()).toBe('Standard angle: f of negative pi over 3 equals square root of 3');
 });
 
 describe('Edit', () => {
@@ -30,6 +40,18 @@ describe('Edit', () => {
     await pressButton(user, 'Edit');
 
     expect(getField('Frequency b')).toHaveDisplayValue('1/2');
+  });
+
+  test.each([
+    ['fn=sec', 'sec'],
+    ['angleUnit=degrees', 'Degrees'],
+    ['shiftForm=factored', 'b times the sum of x and c'],
+  ])('keeps the option %s', async (query, optionName) => {
+    const { user } = await renderApp({ initialUrl: `/result?${query}` });
+
+    await pressButton(user, 'Edit');
+
+    expect(screen.getByRole('radio', { name: optionName })).toBeChecked();
   });
 
   test.each(['/history', '/explore'])(
@@ -46,7 +68,7 @@ describe('Edit', () => {
 });
 
 describe('notices', () => {
-  test('says when the share sheet does not open', async () => {
+  test('shows a notice when the share sheet does not open', async () => {
     const shareText = jest.fn().mockRejectedValue(new Error('No activity handles the intent'));
     const { user } = await renderApp({ initialUrl: '/result', services: { shareText } });
 
@@ -57,14 +79,12 @@ describe('notices', () => {
 
   async function calculateWithFailingSave() {
     const { user, services } = await renderApp();
-    jest
-      .spyOn(services.storage.calculations, 'saveCalculation')
-      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    rejectNextCall(services.storage, 'saveCalculation');
     await pressCalculate(user);
     return user;
   }
 
-  test('says when the calculation was not saved', async () => {
+  test('shows a notice when the calculation was not saved', async () => {
     await calculateWithFailingSave();
 
     expect(screen.getByText('Not saved to History.')).toBeVisible();
@@ -74,7 +94,7 @@ describe('notices', () => {
     const user = await calculateWithFailingSave();
 
     await pressButton(user, 'Retry');
-    await advanceTime(10);
+    await waitForStorage();
 
     expect(screen.queryByText('Not saved to History.')).toBeNull();
   });

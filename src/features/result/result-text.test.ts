@@ -30,6 +30,11 @@ test('shares the interval and its notable points in step mode', () => {
 
 test.each([
   ['a pole', { fn: 'tan', xText: 'π/2' }, 'f(π/2) is undefined (pole)'],
+  [
+    'the factored form',
+    { fn: 'sec', bText: '8', cText: '4', shiftForm: 'factored' },
+    'f(x) = sec(8·(x + 4))',
+  ],
   ['degrees', { angleUnit: 'degrees' }, 'Angles in degrees'],
   [
     'shifts',

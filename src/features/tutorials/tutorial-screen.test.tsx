@@ -4,6 +4,8 @@ import { AccessibilityInfo, NativeModules } from 'react-native';
 
 import { LOAD_TIMEOUT_MS } from './use-playback-status';
 import { OFFLINE_STATE, ONLINE_STATE, setNetworkState } from '../../../test/fakes/fake-network';
+import { pressButton } from '../../../test/support/calculator-actions';
+import { INCLUDE_HIDDEN } from '../../../test/support/element-queries';
 import { advanceTime, renderApp } from '../../../test/support/render-app';
 
 const LOADING_MESSAGE = 'Loading video…';
@@ -15,7 +17,7 @@ function renderTutorial(id = 'cosine') {
 }
 
 function queryVideo() {
-  return screen.queryByTestId('tutorial-video', { includeHiddenElements: true });
+  return screen.queryByTestId('tutorial-video', INCLUDE_HIDDEN);
 }
 
 function emitVideoEvent(eventName: 'videoLoad' | 'videoProgress' | 'videoError', nativeEvent = {}) {
@@ -29,9 +31,14 @@ describe('playback', () => {
     expect(queryVideo().props.src.uri).toBe('https://example.com/tutorials/cosine.mp4');
   });
 
-  test('shows the loading state until the video has loaded', async () => {
+  test('shows the loading state on mount', async () => {
     await renderTutorial();
+
     expect(screen.getByText(LOADING_MESSAGE)).toBeVisible();
+  });
+
+  test('hides the loading state when the video has loaded', async () => {
+    await renderTutorial();
 
     emitVideoEvent('videoLoad');
 
@@ -79,7 +86,6 @@ describe('playback error', () => {
 
   test('announces the error message', async () => {
     await renderTutorial();
-    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
     emitVideoEvent('videoError');
 
@@ -92,7 +98,7 @@ describe('playback error', () => {
     emitVideoEvent('videoProgress', { currentTime: 31.5 });
     emitVideoEvent('videoError');
 
-    await user.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressButton(user, 'Try again');
 
     expect(queryVideo().props.src.startPosition).toBe(31_500);
   });
@@ -131,7 +137,7 @@ describe('network state', () => {
     setNetworkState(OFFLINE_STATE);
     const { user } = await renderTutorial();
 
-    await user.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressButton(user, 'Try again');
 
     expect(screen.getByText(LOADING_MESSAGE)).toBeVisible();
   });
@@ -160,7 +166,7 @@ describe('navigation', () => {
     const { user } = await renderTutorial();
     emitVideoEvent('videoLoad');
 
-    await user.press(screen.getByRole('button', { name: 'Back' }));
+    await pressButton(user, 'Back');
 
     expect(queryVideo()).toBeNull();
   });
@@ -176,7 +182,6 @@ describe('navigation', () => {
 
   test('exits fullscreen before the player is unmounted', async () => {
     await renderTutorial();
-    NativeModules.VideoManager.setFullScreenCmd.mockClear();
 
     emitVideoEvent('videoError');
 
@@ -208,7 +213,7 @@ describe('navigation', () => {
   test('opens the first tutorial from the not-found state', async () => {
     const { user } = await renderTutorial('unknown');
 
-    await user.press(screen.getByRole('button', { name: 'Watch the first tutorial' }));
+    await pressButton(user, 'Watch the first tutorial');
 
     expect(screen.getByRole('heading', { name: 'Sine on the unit circle' })).toBeVisible();
   });

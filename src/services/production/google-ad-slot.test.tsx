@@ -32,7 +32,6 @@ const REFUSED_CONSENT = {
 const adSlot = createGoogleAdSlot(BANNER_UNIT_ID);
 
 beforeEach(() => {
-  jest.clearAllMocks();
   consent.gatherConsent.mockResolvedValue(GRANTED_CONSENT);
   consent.getConsentInfo.mockResolvedValue(GRANTED_CONSENT);
 });
@@ -51,10 +50,15 @@ test('gathers consent, reads it, configures the SDK and starts it, in that order
   expect(configureIndex).toBeLessThan(startIndex);
 });
 
-test('treats every user as a child', async () => {
+test('gathers consent as for a user under the age of consent', async () => {
   await adSlot.initialize();
 
   expect(consent.gatherConsent).toHaveBeenCalledWith({ tagForUnderAgeOfConsent: true });
+});
+
+test('requests only ads that are rated for children', async () => {
+  await adSlot.initialize();
+
   expect(sdk.setRequestConfiguration).toHaveBeenCalledWith({
     ageRestrictedTreatment: 'child',
     maxAdContentRating: 'G',

@@ -22,6 +22,10 @@ function listLineTexts({ lines }) {
   );
 }
 
+function listOverflowingLines(steps) {
+  return steps.flatMap((step) => step.lines).filter((line) => fitFormula(line, CONSTRAINTS).isOverflowing);
+}
+
 test('keeps the font size of a formula that fits', () => {
   expect(fitFormula(buildIntegerSum(1, 2), CONSTRAINTS).fontSize).toBe(20);
 });
@@ -69,9 +73,5 @@ test('fits every step line for inputs of the maximum length', () => {
     xText: longestText,
   });
 
-  const overflowingLines = steps
-    .flatMap((step) => step.lines)
-    .filter((line) => fitFormula(line, CONSTRAINTS).isOverflowing);
-
-  expect(overflowingLines).toEqual([]);
+  expect(listOverflowingLines(steps)).toEqual([]);
 });

@@ -4,11 +4,16 @@ import { Dimensions } from 'react-native';
 import { buildInteger } from '@/math/expression/builders';
 
 import { Formula } from './formula';
+import { INCLUDE_HIDDEN } from '../../../test/support/element-queries';
 import { renderComponent } from '../../../test/support/render-app';
 import { FORMULA_SIZES } from '../theme/typography';
 
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
+
 test('multiplies the font size by the system’s font scale', async () => {
-  jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale: 1.5 });
+  Dimensions.set({ window: { ...DEFAULT_WINDOW, fontScale: 1.5 } });
 
   await renderComponent(<Formula expression={buildInteger(7)} />);
 
@@ -18,5 +23,5 @@ test('multiplies the font size by the system’s font scale', async () => {
 test('shows a scroll hint below a single line that overflows', async () => {
   await renderComponent(<Formula expression={buildInteger(123456789012)} maxWidth={40} isSingleLine />);
 
-  expect(screen.getByText('Swipe for more', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByText('Swipe for more', INCLUDE_HIDDEN)).toBeOnTheScreen();
 });

@@ -8,17 +8,17 @@ import {
   replaceSelection,
 } from './text-edits';
 
-/** Reads a text whose selection is marked with brackets, such as `1[23]4`. `[]` is a caret. */
+/** Parses a text whose selection is marked with brackets, such as `1[23]4`. `[]` is a caret. */
 function parseMarkedText(markedText: string): EditableText {
   const selection = { start: markedText.indexOf('['), end: markedText.indexOf(']') - 1 };
   return { text: markedText.replace(/[[\]]/g, ''), selection };
 }
 
-test('puts the caret at the end when no selection is known', () => {
+test('defaults to a caret at the end of the text', () => {
   expect(createEditableText('123')).toEqual(parseMarkedText('123[]'));
 });
 
-test('limits a selection that exceeds the text', () => {
+test('clamps a selection that exceeds the text', () => {
   expect(createEditableText('12', createCaret(5))).toEqual(parseMarkedText('12[]'));
 });
 
@@ -26,30 +26,30 @@ test.each([
   ['[]', 'π[]'],
   ['5[]/6', '5π[]/6'],
   ['5[123]/6', '5π[]/6'],
-])('typing π changes %s to %s', (before, expected) => {
-  expect(replaceSelection(parseMarkedText(before), 'π')).toEqual(parseMarkedText(expected));
+])('typing π changes %s to %s', (initial, expected) => {
+  expect(replaceSelection(parseMarkedText(initial), 'π')).toEqual(parseMarkedText(expected));
 });
 
 test.each([
   ['12[]3', '1[]3'],
   ['1[23]4', '1[]4'],
   ['[]12', '[]12'],
-])('backspace changes %s to %s', (before, expected) => {
-  expect(deleteBackward(parseMarkedText(before))).toEqual(parseMarkedText(expected));
+])('backspace changes %s to %s', (initial, expected) => {
+  expect(deleteBackward(parseMarkedText(initial))).toEqual(parseMarkedText(expected));
 });
 
 test.each([
   ['12[]', '1[]2'],
   ['1[23]4', '1[]234'],
   ['[]12', '[]12'],
-])('moving left changes %s to %s', (before, expected) => {
-  expect(moveCaretLeft(parseMarkedText(before))).toEqual(parseMarkedText(expected));
+])('moving left changes %s to %s', (initial, expected) => {
+  expect(moveCaretLeft(parseMarkedText(initial))).toEqual(parseMarkedText(expected));
 });
 
 test.each([
   ['[]12', '1[]2'],
   ['1[23]4', '123[]4'],
   ['12[]', '12[]'],
-])('moving right changes %s to %s', (before, expected) => {
-  expect(moveCaretRight(parseMarkedText(before))).toEqual(parseMarkedText(expected));
+])('moving right changes %s to %s', (initial, expected) => {
+  expect(moveCaretRight(parseMarkedText(initial))).toEqual(parseMarkedText(expected));
 });

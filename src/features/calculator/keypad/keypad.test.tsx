@@ -1,9 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { KEY_REPEAT_INTERVAL_MS } from './repeating-key';
-import { emitAppState } from '../../../../test/support/app-state';
 import {
   enterValue,
   getField,
@@ -12,10 +11,10 @@ import {
   selectOption,
   typeOnKeypad,
 } from '../../../../test/support/calculator-actions';
+import { INCLUDE_HIDDEN } from '../../../../test/support/element-queries';
 import { advanceTime, renderApp } from '../../../../test/support/render-app';
+import { emitAppState, pressAndroidBackButton } from '../../../../test/support/system-events';
 import { SELECTION_EVENT_TIMEOUT_MS } from '../editing/editing-atoms';
-
-jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn().mockResolvedValue(undefined) }));
 
 const LONG_PRESS_DELAY_MS = 500;
 
@@ -32,8 +31,6 @@ async function renderWithAmplitude(text: string) {
 function emitSelectionChange(field, start: number, end: number) {
   fireEvent(field, 'selectionChange', { nativeEvent: { selection: { start, end } } });
 }
-
-beforeEach(() => jest.clearAllMocks());
 
 describe('typing', () => {
   test('types the character of every key, in any order', async () => {
@@ -188,7 +185,7 @@ describe('opening and closing', () => {
     await pressButton(user, 'Open menu');
     await advanceTime();
 
-    expect(screen.queryByLabelText('Keypad', { includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByLabelText('Keypad', INCLUDE_HIDDEN)).toBeNull();
   });
 
   test('is closed on return from another screen', async () => {
@@ -214,7 +211,7 @@ if (Platform.OS === 'android') {
     test('closes on the back button', async () => {
       await renderWithAmplitude('2');
 
-      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await pressAndroidBackButton();
 
       expect(queryKeypad()).toBeNull();
     });

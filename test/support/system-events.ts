@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus, DeviceEventEmitter } from 'react-native';
 
 import { advanceTime } from './render-app';
 
@@ -22,4 +22,9 @@ export async function emitAppState(appState: AppStateStatus) {
 export async function returnFromBackground() {
   await emitAppState('background');
   await emitAppState('active');
+}
+
+export async function pressAndroidBackButton() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await advanceTime();
 }
