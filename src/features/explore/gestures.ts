@@ -14,22 +14,27 @@ const MIN_DRAG_DISTANCE = 6;
 /** In pixels. Nearer to the center of the circle, the angle of a pointer is erratic. */
 const CENTER_DEAD_ZONE_RADIUS = 8;
 
+interface TouchState {
+  /** The finger that is lifted last after a pinch must not move the point. */
+  wasMultiTouch: boolean;
+  /** Derived from the touches, which unlike a pinch event are relative to the view on every platform. */
+  focus: Point;
+}
+
 /** One finger traces the curve; two fingers pan and zoom. The gesture's view must cover exactly the plot. */
 export function createGraphGesture(
   { width, height }: Size,
   updateState: UpdateExploreState,
 ): ComposedGesture {
-  // The finger that is lifted last after a pinch must not move the point.
-  let wasMultiTouch = false;
-  // Touches are relative to the view on every platform, which the focal point of a pinch event is not.
-  let focus: Point = { x: 0, y: 0 };
+  // The worklets plugin copies a captured variable into each callback, so they share an object instead.
+  const touchState: TouchState = { wasMultiTouch: false, focus: { x: 0, y: 0 } };
 
   const tap = Gesture.Tap()
     .runOnJS(true)
     .withTestId('graph-tap')
     .maxDistance(MIN_DRAG_DISTANCE)
     .onStart(({ x }) => {
-      if (!wasMultiTouch) updateState((state) => dragOnGraph(state, x, width));
+      if (!touchState.wasMultiTouch) updateState((state) => dragOnGraph(state, x, width));
     });
 
   const drag = Gesture.Pan()
@@ -38,13 +43,13 @@ export function createGraphGesture(
     .minDistance(MIN_DRAG_DISTANCE)
     .averageTouches(true)
     .onBegin(() => {
-      wasMultiTouch = false;
+      touchState.wasMultiTouch = false;
     })
     .onChange(({ x, changeX, changeY, numberOfPointers }) => {
       if (numberOfPointers > 1) {
-        wasMultiTouch = true;
+        touchState.wasMultiTouch = true;
         updateState((state) => panView(state, { x: changeX / width, y: -changeY / height }));
-      } else if (!wasMultiTouch) {
+      } else if (!touchState.wasMultiTouch) {
         updateState((state) => dragOnGraph(state, x, width));
       }
     });
@@ -54,10 +59,13 @@ export function createGraphGesture(
     .withTestId('graph-pinch')
     .onTouchesMove(({ allTouches: [first, second] }) => {
       if (!first || !second) return;
-      wasMultiTouch = true;
-      focus = { x: (first.x + second.x) / 2 / width - 0.5, y: 0.5 - (first.y + second.y) / 2 / height };
+      touchState.wasMultiTouch = true;
+      touchState.focus = {
+        x: (first.x + second.x) / 2 / width - 0.5,
+        y: 0.5 - (first.y + second.y) / 2 / height,
+      };
     })
-    .onChange(({ scaleChange }) => updateState((state) => zoomView(state, scaleChange, focus)));
+    .onChange(({ scaleChange }) => updateState((state) => zoomView(state, scaleChange, touchState.focus)));
 
   return Gesture.Simultaneous(tap, drag, pinch);
 }
