@@ -15,6 +15,9 @@ const DRAW_DISTANCE = 250;
 /** The next page is requested this many viewport heights before the end. */
 const NEXT_PAGE_THRESHOLD = 3;
 
+/** FlashList fills the first viewport in batches, with a layout pass after each. Its default is 2 rows. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
+
 interface EntryListProps {
   entries: HistoryEntry[];
   onOpen: (inputs: CalculatorInputs) => void;
@@ -59,6 +62,7 @@ export function EntryList({ entries, onOpen, onDelete, ...listProps }: EntryList
       keyExtractor={(entry) => entry.id}
       renderItem={renderEntry}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_RENDER_OPTIONS}
       onEndReachedThreshold={NEXT_PAGE_THRESHOLD}
       onScrollBeginDrag={() => replaceOpenSwipeable(null)}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -3,6 +3,7 @@ import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type PressableProps, View } from 'react-native';
 
+import { formatPlainText } from '@/math/expression/format-plain-text';
 import { type Calculation } from '@/storage/calculation-row';
 import { AppText } from '@/ui/app-text';
 import { InlineFormula } from '@/ui/formula/inline-formula';
@@ -19,6 +20,11 @@ import { type TimestampFormatter } from './timestamp-formatter';
 const WRAPPING_PROPS = { numberOfLines: 0, style: { maxWidth: '100%' } } as const;
 
 const RESULT_FORMULA_PROPS = { ...WRAPPING_PROPS, size: 'caption', color: 'textMuted' } as const;
+
+const TIMESTAMP_PROPS = { variant: 'captionMedium', color: 'textMuted' } as const;
+
+/** A longer formula is set smaller, and the timestamp moves below it to leave it the full width. */
+const MAX_SHORT_FORMULA_LENGTH = 32;
 
 function renderResult(t: TFunction, result: ResultSummary): ReactElement {
   switch (result.kind) {
@@ -61,6 +67,7 @@ export function EntryRow({
   const rowStyles = useRowStyles();
   const styles = useStyles();
   const { date, time } = formatTimestamp(createdAt);
+  const isFormulaLong = formatPlainText(summary.formula).length > MAX_SHORT_FORMULA_LENGTH;
 
   return (
     <Touchable
@@ -74,7 +81,11 @@ export function EntryRow({
       </View>
       <View style={rowStyles.textColumn}>
         <View style={styles.line}>
-          <InlineFormula expression={summary.formula} size="body" {...WRAPPING_PROPS} />
+          <InlineFormula
+            expression={summary.formula}
+            size={isFormulaLong ? 'caption' : 'body'}
+            {...WRAPPING_PROPS}
+          />
           {inputs.angleUnit === 'degrees' && (
             <View style={styles.unitChip}>
               <AppText variant="captionMedium" color="accent">
@@ -84,10 +95,11 @@ export function EntryRow({
           )}
         </View>
         <View style={styles.line}>{renderResult(t, summary.result)}</View>
+        {isFormulaLong && <AppText {...TIMESTAMP_PROPS}>{`${date}, ${time}`}</AppText>}
       </View>
-      <AppText variant="captionMedium" color="textMuted" style={styles.timestamp}>
-        {`${date}\n${time}`}
-      </AppText>
+      {!isFormulaLong && (
+        <AppText {...TIMESTAMP_PROPS} style={styles.timestamp}>{`${date}\n${time}`}</AppText>
+      )}
     </Touchable>
   );
 }
