@@ -51,6 +51,8 @@ export const ChartCurve = memo(function ChartCurve({ branches, plotRect }: Chart
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisThickness={0}
+        // Even without `isAnimated`, the chart runs five such animations in sequence on the JavaScript thread.
+        animationDuration={0}
         hideAxesAndRules
         hideDataPoints
         disableScroll
