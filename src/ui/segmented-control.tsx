@@ -60,7 +60,8 @@ export function SegmentedControl<Value extends string>({
             onPress={() => selectValue(option.value)}
             style={styles.touchTarget}
           >
-            <View style={[styles.segment, isSelected && styles[appearance]]}>
+            {/* Android omits the corner radius of a flattened view that gains a background. */}
+            <View collapsable={false} style={[styles.segment, isSelected && styles[appearance]]}>
               {option.renderContent?.(contentColor) ?? (
                 <AppText variant="label" color={contentColor} style={styles.label}>
                   {option.label}

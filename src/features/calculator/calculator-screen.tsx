@@ -37,8 +37,12 @@ export function CalculatorScreen({ adBanner }: CalculatorScreenProps): ReactElem
             <ArrangedContent isKeypadOpen={isKeypadOpen} />
             {!isKeypadOpen && <CalculateButton />}
           </CalculateContext>
-          {/* The banner stays mounted, because each mount requests a new ad. */}
-          <View aria-hidden={isKeypadOpen} style={[bannerStyle, isKeypadOpen && styles.collapsed]}>
+          {/* The banner stays mounted in one native parent, because each mount requests a new ad. */}
+          <View
+            collapsable={false}
+            aria-hidden={isKeypadOpen}
+            style={[bannerStyle, isKeypadOpen && styles.collapsed]}
+          >
             {adBanner}
           </View>
         </View>

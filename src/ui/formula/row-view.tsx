@@ -84,8 +84,9 @@ function SymbolView({ box, top, appearance }: BoxViewProps<BoxOf<'delimiter' | '
     box.kind === 'radical' ? buildRadicalPath(width, height) : buildDelimiterPath(box.glyph, width, height);
   return (
     <Svg
-      width={width * fontSize}
-      height={height * fontSize}
+      // The native view truncates a fractional size.
+      width={Math.round(width * fontSize)}
+      height={Math.round(height * fontSize)}
       viewBox={`0 0 ${width} ${height}`}
       preserveAspectRatio="none"
       style={{ marginTop: top }}

@@ -14,13 +14,13 @@ export function FieldCell({ field, children }: { field: FieldName; children: Rea
   const { fontScale } = useWindowDimensions();
   const scrollTargetRef = useContext(ScrollTargetContext);
   const isScrollTarget = useAtomValue(scrollTargetFieldAtom) === field;
-  const flexBasis = computeFieldWidth(field, useFieldText(field)) * fontScale;
+  const width = computeFieldWidth(field, useFieldText(field)) * fontScale;
 
   return (
     <View
       ref={isScrollTarget ? scrollTargetRef : null}
       testID={`field-${field}`}
-      style={[styles.cell, { flexBasis }]}
+      style={[styles.cell, { width }]}
     >
       {children}
     </View>

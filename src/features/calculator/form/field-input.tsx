@@ -71,6 +71,7 @@ const useStyles = createStylesHook((colors) => ({
     minWidth: 0,
     minHeight: 38,
     padding: 0,
+    includeFontPadding: false,
     color: colors.text,
     // The frame shows the focus.
     outlineStyle: 'solid',

@@ -23,7 +23,7 @@ export function OptionSelectors(): ReactElement {
   const selectedAngleUnit = useAtomValue(angleUnitAtom);
   const editInputs = useSetAtom(editInputsAtom);
   const selectAngleUnit = useSetAtom(selectAngleUnitAtom);
-  const selectorStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_SELECTOR_WIDTH * fontScale };
+  const selectorStyle = { flexGrow: 1, flexShrink: 1, width: MIN_SELECTOR_WIDTH * fontScale };
 
   const createShiftFormOption = (shiftForm: ShiftForm): SegmentOption<ShiftForm> => {
     const argument = buildArgument({ ...SYMBOLS, fn: 'sin', shiftForm }, SYMBOLS.x);
