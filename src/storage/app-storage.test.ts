@@ -77,6 +77,33 @@ describe('reopening the file', () => {
   });
 });
 
+describe('a failed update of the settings', () => {
+  async function openStorageWithFailedUpdate() {
+    const storage = openStorage();
+    await storage.settings.updateSettings({ adsRemoved: true });
+    executeSql(
+      `create trigger reject_insert before insert on settings begin select raise(abort, 'full'); end`,
+    );
+    await Promise.allSettled([storage.settings.updateSettings({ historySort: 'oldest' })]);
+    executeSql('drop trigger reject_insert');
+    return storage;
+  }
+
+  test('keeps the previous settings', async () => {
+    const { settings } = await openStorageWithFailedUpdate();
+
+    expect(await settings.readSettings()).toEqual({ ...DEFAULT_SETTINGS, adsRemoved: true });
+  });
+
+  test('does not affect the next update', async () => {
+    const { settings } = await openStorageWithFailedUpdate();
+
+    await settings.updateSettings({ historySort: 'function' });
+
+    expect(await settings.readSettings()).toMatchObject({ adsRemoved: true, historySort: 'function' });
+  });
+});
+
 describe('a file that is not a database', () => {
   const fileContent = 'These bytes are not a SQLite header.';
 

@@ -43,8 +43,8 @@ export const SCHEMA = appSchema({
       name: SETTINGS_TABLE,
       columns: [
         { name: 'ads_removed', type: 'boolean' },
-        { name: 'history_sort', type: 'string', isOptional: true },
-        { name: 'last_inputs', type: 'string', isOptional: true },
+        { name: 'history_sort', type: 'string' },
+        { name: 'last_inputs', type: 'string' },
       ],
     }),
   ],

@@ -43,38 +43,31 @@ function decodeSettingsRow(row: DirtyRaw): Settings {
   };
 }
 
-function encodeChangedColumns({ adsRemoved, historySort, lastInputs }: Partial<Settings>): DirtyRaw {
-  const columns: DirtyRaw = {};
-  if (adsRemoved !== undefined) columns.ads_removed = adsRemoved;
-  if (historySort !== undefined) columns.history_sort = historySort;
-  if (lastInputs !== undefined) columns.last_inputs = JSON.stringify(lastInputs);
-  return columns;
+function encodeSettingsRow({ adsRemoved, historySort, lastInputs }: Settings): DirtyRaw {
+  return { ads_removed: adsRemoved, history_sort: historySort, last_inputs: JSON.stringify(lastInputs) };
 }
 
-/** The settings table has one row, which the first update creates. */
+/** The settings table has at most one row, which an update replaces in a single transaction. */
 export function createSettingsRepository(getDatabase: GetDatabase): SettingsRepository {
-  return {
-    async readSettings() {
-      const database = await getDatabase();
-      const [row] = await database.get(SETTINGS_TABLE).query().unsafeFetchRaw();
-      return row ? decodeSettingsRow(row) : DEFAULT_SETTINGS;
-    },
+  async function readSettings(): Promise<Settings> {
+    const database = await getDatabase();
+    const [row] = await database.get(SETTINGS_TABLE).query().unsafeFetchRaw();
+    return row ? decodeSettingsRow(row) : DEFAULT_SETTINGS;
+  }
 
-    async updateSettings(changes) {
-      const database = await getDatabase();
-      const collection = database.get(SETTINGS_TABLE);
-      const columns = encodeChangedColumns(changes);
-      // Writers run one at a time, so no other update can come between this read and its write.
-      await database.write(async () => {
-        const [record] = await collection.query().fetch();
-        if (!record) {
-          await database.batch(collection.prepareCreateFromDirtyRaw(columns));
-          return;
-        }
-        await record.update(() => {
-          for (const [column, value] of Object.entries(columns)) record._setRaw(column, value);
-        });
-      });
-    },
-  };
+  async function updateSettings(changes: Partial<Settings>): Promise<void> {
+    const database = await getDatabase();
+    const collection = database.get(SETTINGS_TABLE);
+    // Writers are serialized, so no other update runs between this read and its write.
+    await database.write(async () => {
+      const row = encodeSettingsRow({ ...(await readSettings()), ...changes });
+      const [previousRecord] = await collection.query().fetch();
+      await database.batch(
+        previousRecord?.prepareDestroyPermanently(),
+        collection.prepareCreateFromDirtyRaw(row),
+      );
+    });
+  }
+
+  return { readSettings, updateSettings };
 }
