@@ -1,8 +1,8 @@
 import { type AppConfig, type Services } from '@/services/services';
 
 import { createDevAdSlot } from './ad-scenarios';
-import { createDevStorage } from './create-dev-storage';
 import { showDialog } from './dialog-host';
+import { createDevStorage } from './storage-scenarios';
 import { createDevPurchaseService } from './store-scenarios';
 import { version } from '../package.json';
 import { addRenderFault } from '../test/fakes/render-fault';
@@ -17,7 +17,7 @@ export function createDevServices(launchUrl: URL): Services {
   };
   return {
     config: launchUrl.searchParams.has('render-fault') ? addRenderFault(config) : config,
-    storage: createDevStorage(launchUrl.searchParams),
+    storage: createDevStorage(launchUrl),
     purchaseService: createDevPurchaseService(launchUrl),
     adSlot: createDevAdSlot(launchUrl),
     shareText: async (text) => {
