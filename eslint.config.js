@@ -38,13 +38,25 @@ const MISSING_IN_HERMES = [
   { property: 'toSorted' },
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement this.' }));
 
+const FLEX_BASIS_RESTRICTION = {
+  selector: 'Property[key.name="flexBasis"]',
+  message:
+    'On a phone, Yoga keeps the stale computed basis when flexBasis changes (react-native#47979). ' +
+    'Use width or height with flexGrow and flexShrink.',
+};
+
+const WORKLET_RESTRICTION = {
+  selector: 'ExpressionStatement[directive="worklet"]',
+  message: 'src/math runs only on the JavaScript thread.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['dist', 'ios', 'android', '**/.expo', '**/expo-env.d.ts']),
   expoConfig,
   {
     rules: {
       'no-nested-ternary': 'error',
-      // The type checker reports the same faults, and this rule parses every imported package.
+      // The type checker reports the same errors, and this rule parses every imported package.
       'import/namespace': 'off',
       'import/order': [
         'error',
@@ -81,6 +93,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-syntax': ['error', FLEX_BASIS_RESTRICTION],
       'no-restricted-globals': [
         'error',
         '__DEV__',
@@ -95,6 +108,7 @@ module.exports = defineConfig([
   {
     files: ['src/math/**'],
     rules: {
+      'no-restricted-syntax': ['error', WORKLET_RESTRICTION],
       'no-restricted-imports': ['error', { patterns: [{ regex: '^(react|expo|i18next|jotai)' }] }],
     },
   },

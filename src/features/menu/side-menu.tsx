@@ -1,8 +1,8 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from 'expo-router/drawer';
 import Calculator from 'lucide-react-native/icons/calculator';
-import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import HistoryIcon from 'lucide-react-native/icons/rotate-ccw-clock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -63,13 +63,15 @@ export const SideMenu = memo(function SideMenu({
       role="navigation"
       aria-label={t('menu.label')}
       aria-hidden={drawerStatus === 'closed'}
+      // A flattened view has no native view to receive VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={() => navigation.closeDrawer()}
       style={[styles.menu, insetStyle]}
     >
       <ScrollView contentContainerStyle={styles.content}>
         <AppIdentity caption={t('menu.tagline')} style={isCompact ? styles.compactHeader : styles.header} />
         <MenuItem label={t('menu.calculator')} icon={Calculator} {...getRouteProps('index')} />
-        <MenuItem label={t('menu.history')} icon={History} {...getRouteProps('history')} />
+        <MenuItem label={t('menu.history')} icon={HistoryIcon} {...getRouteProps('history')} />
         <MenuItem label={t('menu.removeAds')} icon={Sparkles} {...getRouteProps('remove-ads')} />
         {/* The key discards the failure notice when the menu closes. */}
         <CommunityItem key={drawerStatus} />

@@ -21,9 +21,9 @@ const MIN_HEIGHT_FOR_SINGLE_COLUMN = 500;
 /** In a taller window, buttons at the bottom edge would be far from the offer. */
 const MAX_HEIGHT_FOR_BOTTOM_CONTROLS = 1000;
 
-function selectLayout(width: number, height: number): 'twoColumns' | 'fullColumn' | 'packedColumn' {
+function selectLayout(width: number, height: number): 'twoColumns' | 'fullHeightColumn' | 'topAlignedColumn' {
   if (width > height && height < MIN_HEIGHT_FOR_SINGLE_COLUMN) return 'twoColumns';
-  return height > MAX_HEIGHT_FOR_BOTTOM_CONTROLS ? 'packedColumn' : 'fullColumn';
+  return height > MAX_HEIGHT_FOR_BOTTOM_CONTROLS ? 'topAlignedColumn' : 'fullHeightColumn';
 }
 
 function BenefitList(): ReactElement {
@@ -66,11 +66,12 @@ export function RemoveAdsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fullColumn: { justifyContent: 'space-between' },
-  packedColumn: { gap: SPACING.xl },
+  fullHeightColumn: { justifyContent: 'space-between' },
+  topAlignedColumn: { gap: SPACING.xl },
   twoColumns: { flexGrow: 0, flexDirection: 'row', maxWidth: '100%', gap: SPACING.lg },
   section: { gap: SPACING.md },
-  column: { flex: 1 },
+  // Yoga keeps the computed flex basis of a mounted view, so `flex: 1` would be ignored after a rotation.
+  column: { width: '50%', flexShrink: 1 },
   // A notice appears above the buttons without moving them.
   controls: { justifyContent: 'flex-end' },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
