@@ -6,7 +6,7 @@ interface VariableRule {
   isValid: (value: string, isProduction: boolean) => boolean;
 }
 
-/** Google's published test account, whose ads earn nothing and are safe to tap. */
+/** Google's published test account, whose impressions and clicks do not count as invalid traffic. */
 const ADMOB_TEST_PUBLISHER = 'ca-app-pub-3940256099942544';
 
 const URL_FORMAT: Omit<VariableRule, 'fallback'> = {
@@ -52,7 +52,7 @@ type VariableName = keyof typeof RULES;
 
 export const VARIABLE_NAMES = Object.keys(RULES) as VariableName[];
 
-function listProblems(name: VariableName, value: string, isProduction: boolean): string[] {
+function listValidationErrors(name: VariableName, value: string, isProduction: boolean): string[] {
   const rule: VariableRule = RULES[name];
   if (value === '') return [`${name} is required in a production build`];
   return rule.isValid(value, isProduction)
@@ -73,9 +73,11 @@ export function readBuildVariables(
   const getValue = (name: VariableName): string =>
     environment[name]?.trim() || (isProduction ? '' : RULES[name].fallback);
 
-  const problems = VARIABLE_NAMES.flatMap((name) => listProblems(name, getValue(name), isProduction));
-  if (problems.length > 0) {
-    throw new Error(`Invalid environment variables (see .env.example):\n${problems.join('\n')}`);
+  const validationErrors = VARIABLE_NAMES.flatMap((name) =>
+    listValidationErrors(name, getValue(name), isProduction),
+  );
+  if (validationErrors.length > 0) {
+    throw new Error(`Invalid environment variables (see .env.example):\n${validationErrors.join('\n')}`);
   }
 
   const entries = VARIABLE_NAMES.map((name) => [name, getValue(name)]);

@@ -73,7 +73,7 @@ function formatLicenseData(scannedLicenses: Types.License[]): string {
   return `${JSON.stringify({ packages, paragraphs }, null, 2)}\n`;
 }
 
-async function main(): Promise<void> {
+async function generateLicenses(): Promise<void> {
   const { values: flags } = parseArgs({ options: { check: { type: 'boolean' } } });
   const licenseData = formatLicenseData(await scanLicenses());
   if (flags.check) {
@@ -84,4 +84,4 @@ async function main(): Promise<void> {
   }
 }
 
-void main();
+void generateLicenses();

@@ -12,11 +12,9 @@ import { ACCENT_BY_FUNCTION, THEME_COLORS } from '@/ui/theme/colors';
 import { ILLUSTRATION_SIZE } from './drawing/illustrations';
 import { FRAME_SIZE } from './drawing/shapes';
 import { encodeVideo } from './encode-video';
+import { THUMBNAIL_DIRECTORY, VIDEO_DIRECTORY } from './output-directories';
 import { rasterizeMarkup } from './rasterize-markup';
 import { createTutorialAnimation } from './tutorial-animation';
-
-const VIDEO_DIRECTORY = 'dev/public/tutorials';
-const THUMBNAIL_DIRECTORY = 'assets/tutorials';
 
 function getTutorial(id: string): Tutorial {
   const tutorial = findTutorial(id);

@@ -2,9 +2,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { TUTORIALS } from '@/features/tutorials/tutorial-catalog';
 
+import { VIDEO_DIRECTORY } from './output-directories';
 import { createTutorialAnimation } from './tutorial-animation';
 
-const VIDEO_DIRECTORY = 'dev/public/tutorials';
 const MAX_FILE_SIZE_BYTES = 1_500_000;
 
 /** Reads the version 0 movie header (ISO/IEC 14496-12). The offsets are relative to the box type. */

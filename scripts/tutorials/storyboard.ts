@@ -4,7 +4,7 @@ export type AnimationState = Record<string, number>;
 /** Returns the SVG markup of one element. The same function in consecutive scenes stays visible. */
 export type Layer<State = unknown> = (state: State) => string;
 
-/** A scene fades the previous layers out and its own in, runs its motion, and then holds still. */
+/** A scene fades the previous layers out and its own in, runs its motion, and is then static. */
 export interface Scene<State> {
   durationSec: number;
   /** One line. A part between two `$` is set as math. */

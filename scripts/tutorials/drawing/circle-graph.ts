@@ -14,7 +14,7 @@ import { type Layer } from '../storyboard';
 
 // The graph of one turn, drawn to the right of the unit circle and at its scale.
 
-/** `transferRatio` is 0 while the copy of the segment lies on the circle and 1 once it stands on the graph. */
+/** `transferRatio` interpolates the copy of the segment between the circle (0) and the graph (1). */
 export type TransferState = CircleState & Record<'transferRatio', number>;
 
 export const GRAPH_RECT = { x: 620, y: 140, width: 570, height: 440 };
@@ -54,7 +54,7 @@ export function createTrace(fn: FunctionName): Layer<CircleState> {
   };
 }
 
-/** Returns a layer that draws a copy of the segment of `fn` on its way from the circle to the graph. */
+/** Returns a layer that draws a copy of the segment of `fn` at the current `transferRatio`. */
 export function createSegmentCopy(fn: keyof typeof SEGMENTS): Layer<TransferState> {
   return (state) => {
     const circleStart = SEGMENTS[fn].getStart(state);

@@ -90,13 +90,13 @@ function listExampleScenes(): Scene<WaveState>[] {
     buildHighlight(buildAmplitude(EXAMPLE_FACTOR)),
   );
   const rangeRelation = buildRelation(F_OF_X, '∈', buildHighlight(getQuantities(trigFunction).range.exact));
-  const rangeBounds: Layer<WaveState> = ({ a }) =>
+  const drawRangeBounds: Layer<WaveState> = ({ a }) =>
     drawHorizontalLine(EXAMPLE_GRAPH, a, 'dashed') + drawHorizontalLine(EXAMPLE_GRAPH, -a, 'dashed');
 
   const problem = [axes, baseCurve, createProblem(buildFunctionEquation(trigFunction))];
   const firstStep = [...problem, curve, createStep(1, buildEquation(SYMBOLS.a, buildHighlight(factor)))];
   const secondStep = [...firstStep, createAmplitudeMeasure(EXAMPLE_GRAPH), createStep(2, amplitudeEquation)];
-  const thirdStep = [...secondStep, rangeBounds, createStep(3, rangeRelation)];
+  const thirdStep = [...secondStep, drawRangeBounds, createStep(3, rangeRelation)];
 
   return [
     {

@@ -66,7 +66,7 @@ function createRuleCard(heading: string, fn: FunctionName, x: number): Layer {
 
 function listExplanationScenes(): Scene<WaveState>[] {
   const { axes, baseCurve, curve } = createWaveLayers(MAIN_GRAPH);
-  const fullTurnLine: Layer = () => drawVerticalLine(MAIN_GRAPH, FULL_TURN.radians, 'dashed');
+  const drawFullTurnLine: Layer = () => drawVerticalLine(MAIN_GRAPH, FULL_TURN.radians, 'dashed');
   const figure = [axes, baseCurve, curve, createSlider('b', 0, 4)];
   const periodMeasure = createPeriodMeasure(MAIN_GRAPH);
 
@@ -86,7 +86,7 @@ function listExplanationScenes(): Scene<WaveState>[] {
     {
       durationSec: 6,
       caption: 'With $b = 2$, two waves fit into $2π$.',
-      layers: [...figure, fullTurnLine],
+      layers: [...figure, drawFullTurnLine],
       motion: { to: { b: 2 }, durationSec: 2.5 },
     },
     { durationSec: 4, caption: 'So each wave is half as long.', layers: [...figure, periodMeasure] },
@@ -116,7 +116,7 @@ function listExampleScenes(): Scene<WaveState>[] {
   const frequency = buildExact(trigFunction.b);
   const period = buildExact(getPeriod(trigFunction));
   const totalLength = buildExact(getPeriod(trigFunction).multiply(trigFunction.b));
-  const allPeriods: Layer<WaveState> = ({ b }) =>
+  const drawAllPeriods: Layer<WaveState> = ({ b }) =>
     Array.from({ length: b }, (_value, periodIndex) =>
       drawPeriod(EXAMPLE_GRAPH, b, periodIndex, period),
     ).join('');
@@ -150,7 +150,11 @@ function listExampleScenes(): Scene<WaveState>[] {
       caption: 'Divide $2π$ by it to get the period.',
       layers: [...secondStep, createPeriodMeasure(EXAMPLE_GRAPH)],
     },
-    { durationSec: 7, caption: 'Check: three waves fill exactly $2π$.', layers: [...thirdStep, allPeriods] },
+    {
+      durationSec: 7,
+      caption: 'Check: three waves fill exactly $2π$.',
+      layers: [...thirdStep, drawAllPeriods],
+    },
   ];
 }
 

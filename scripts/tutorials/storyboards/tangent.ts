@@ -45,7 +45,7 @@ function listDefinitionScenes(): Scene<CircleState>[] {
   const thetaLabel = createCircleLabel(theta, 0.33, 0.11);
   const labeledConstruction = [...construction, thetaLabel, createSegmentLabel('tan', 1.42, 0.42)];
   const quotient = buildFraction(buildCall('sin', theta), buildCall('cos', theta));
-  const definition: Layer = () =>
+  const drawDefinition: Layer = () =>
     drawFormula(
       buildEquation(buildHighlight(buildCall('tan', theta)), quotient),
       { x: 960, y: 500 },
@@ -73,7 +73,7 @@ function listDefinitionScenes(): Scene<CircleState>[] {
       durationSec: 6,
       caption: 'That height is sine divided by cosine.',
       layers: labeledConstruction,
-      motion: { to: CIRCLE_LAYOUTS.besideExample, durationSec: 1, endLayers: [definition] },
+      motion: { to: CIRCLE_LAYOUTS.besideExample, durationSec: 1, endLayers: [drawDefinition] },
     },
   ];
 }

@@ -17,7 +17,7 @@ const AD_LOAD_TIMEOUT_MS = 5000;
 type LoadStatus = 'loading' | 'loaded' | 'failed';
 
 /**
- * The banner strip and the bottom inset below it. The strip has its full height while the ad loads, so
+ * The banner container and the bottom inset below it. The container has its full height while the ad loads, so
  * that an arriving ad moves nothing. After a failure or a timeout only the inset remains, until the
  * user returns to the screen.
  */
@@ -42,15 +42,15 @@ export function AdBanner(): ReactElement {
 
   useEffect(() => {
     if (!isLoading) return undefined;
-    const timer = setTimeout(markFailed, AD_LOAD_TIMEOUT_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(markFailed, AD_LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
   }, [isLoading, markFailed]);
   useFocusEffect(retryFailedLoad);
   useForegroundListener(retryFailedLoad);
 
   if (isCollapsed) return <View style={insetStyle} />;
   return (
-    <View testID="ad-slot" style={[styles.strip, insetStyle]}>
+    <View testID="ad-slot" style={[styles.container, insetStyle]}>
       <View style={styles.bannerFrame}>
         {consent !== null && <Banner onLoad={markLoaded} onError={markFailed} />}
       </View>
@@ -59,7 +59,7 @@ export function AdBanner(): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  strip: {
+  container: {
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surfaceSunken,

@@ -1,4 +1,4 @@
-import { atom, useAtom, useStore, useAtomValue } from 'jotai';
+import { atom, useAtom, useAtomValue, useStore } from 'jotai';
 import { useCallback, useEffect, useRef } from 'react';
 
 import { type AdConsent } from '@/services/ad-slot';
@@ -16,13 +16,13 @@ export function useAdsInitialization(): void {
   const { adSlot } = useServices();
   const atomStore = useStore();
   const areAdsEnabled = useAtomValue(adsRemovedAtom) === false;
-  const isInitializing = useRef(false);
+  const isInitializingRef = useRef(false);
 
   const initializeAds = useCallback(async () => {
-    if (!areAdsEnabled || isInitializing.current || atomStore.get(adConsentAtom)?.canRequestAds) return;
-    isInitializing.current = true;
+    if (!areAdsEnabled || isInitializingRef.current || atomStore.get(adConsentAtom)?.canRequestAds) return;
+    isInitializingRef.current = true;
     atomStore.set(adConsentAtom, await adSlot.initialize().catch(() => NO_CONSENT));
-    isInitializing.current = false;
+    isInitializingRef.current = false;
   }, [adSlot, areAdsEnabled, atomStore]);
 
   useEffect(() => {

@@ -18,7 +18,7 @@ const STATUS_BY_RESTORE_OUTCOME: Record<RestoreOutcome, PurchaseStatus> = {
 
 /** Every change of `adsRemovedAtom` and `purchaseStatusAtom`. No action rejects. */
 interface PurchaseActions {
-  loadCachedFlag: () => Promise<void>;
+  loadAdsRemoved: () => Promise<void>;
   handlePurchaseOutcome: (outcome: PurchaseOutcome) => void;
   buyProduct: () => Promise<void>;
   restorePurchases: () => Promise<void>;
@@ -49,8 +49,8 @@ function createPurchaseActions(
   }
 
   return {
-    async loadCachedFlag() {
-      // Without a database the flag stays unknown, and ads stay hidden, until the store answers.
+    async loadAdsRemoved() {
+      // Without a database the flag stays unknown, and ads stay hidden, until the store responds.
       const settings = await storage.settings.readSettings().catch(() => null);
       if (settings !== null && get(adsRemovedAtom) === null) set(adsRemovedAtom, settings.adsRemoved);
     },

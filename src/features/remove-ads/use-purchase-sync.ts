@@ -5,10 +5,10 @@ import { useForegroundListener } from '@/state/use-foreground-listener';
 
 import { usePurchaseActions } from './purchase-actions';
 
-/** Keeps `adsRemovedAtom` in agreement with the store. It belongs in the root layout. */
+/** Synchronizes `adsRemovedAtom` with the store. The root layout calls it once. */
 export function usePurchaseSync(): void {
   const { purchaseService } = useServices();
-  const { loadCachedFlag, handlePurchaseOutcome, recheckOwnership } = usePurchaseActions();
+  const { loadAdsRemoved, handlePurchaseOutcome, recheckOwnership } = usePurchaseActions();
 
   useEffect(
     () => purchaseService.addPurchaseListener(handlePurchaseOutcome),
@@ -16,8 +16,8 @@ export function usePurchaseSync(): void {
   );
 
   useEffect(() => {
-    void loadCachedFlag();
+    void loadAdsRemoved();
     void recheckOwnership();
-  }, [loadCachedFlag, recheckOwnership]);
+  }, [loadAdsRemoved, recheckOwnership]);
   useForegroundListener(recheckOwnership);
 }

@@ -11,15 +11,15 @@ export type ProductQuery =
 export function useStoreProduct(): { productQuery: ProductQuery; reloadProduct: () => void } {
   const { purchaseService } = useServices();
   const [productQuery, setProductQuery] = useState<ProductQuery>({ status: 'loading' });
-  const latestRequest = useRef<Promise<unknown>>(null);
+  const latestRequestRef = useRef<Promise<unknown>>(null);
 
   const reloadProduct = useCallback(() => {
     const request = purchaseService.fetchProduct();
-    latestRequest.current = request;
+    latestRequestRef.current = request;
     setProductQuery({ status: 'loading' });
 
     void request.then((product) => {
-      if (latestRequest.current !== request) return;
+      if (latestRequestRef.current !== request) return;
       setProductQuery(product === null ? { status: 'unavailable' } : { status: 'ready', product });
     });
   }, [purchaseService]);

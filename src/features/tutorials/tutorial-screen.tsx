@@ -69,7 +69,7 @@ function UnknownTutorial(): ReactElement {
   const colors = useColors();
   return (
     <StateMessage
-      illustration={<VideoOff size={48} color={colors.accent} />}
+      illustration={<VideoOff size={48} strokeWidth={1.5} color={colors.accent} />}
       title={t('tutorials.notFound.title')}
       description={t('tutorials.notFound.description')}
       action={{ label: t('tutorials.notFound.action'), onPress: () => router.setParams({ id: 'sine' }) }}

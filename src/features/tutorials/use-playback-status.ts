@@ -18,7 +18,7 @@ interface Playback {
 export function usePlaybackStatus(): Playback {
   const [status, setStatus] = useState<PlaybackStatus>('loading');
 
-  // Both properties are undefined until the system has answered.
+  // Both properties are undefined until the first network query resolves.
   const { isConnected, isInternetReachable } = useNetworkState();
   const isOffline = isConnected === false || isInternetReachable === false;
 

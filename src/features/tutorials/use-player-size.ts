@@ -5,7 +5,7 @@ import { useColumnWidth } from '@/ui/use-column-width';
 
 const VIDEO_ASPECT_RATIO = 16 / 9;
 
-/** Leaves room for the header, so that the player's controls are visible in landscape. */
+/** Reserves the height of the header, so that the player's controls are visible in landscape. */
 const MAX_HEIGHT_RATIO = 0.78;
 
 export interface PlayerSize {

@@ -10,7 +10,7 @@ import { type ProductionConfig } from './production-config';
 import { StorePurchaseService } from './store-purchase-service';
 import { shareText, showConfirmDialog } from './system-dialogs';
 
-/** Names the file on the device. Changing it abandons the stored data. */
+/** The name of the SQLite file. A different name opens a new, empty database. */
 const DATABASE_NAME = 'trig-calculator';
 
 export function createProductionServices(): Services {

@@ -35,7 +35,7 @@ async function applyConsent(consentInfo: AdsConsentInfo): Promise<AdConsent> {
   };
 }
 
-async function initialize(): Promise<AdConsent> {
+async function initializeAds(): Promise<AdConsent> {
   // After a failed update, the consent that an earlier launch stored still applies.
   await AdsConsent.gatherConsent(CONSENT_OPTIONS).catch(() => undefined);
   return applyConsent(await AdsConsent.getConsentInfo());
@@ -59,5 +59,5 @@ export function createGoogleAdSlot(bannerUnitId: string): AdSlot {
     );
   }
 
-  return { initialize, showPrivacyOptions, Banner };
+  return { initialize: initializeAds, showPrivacyOptions, Banner };
 }

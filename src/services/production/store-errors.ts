@@ -1,6 +1,6 @@
 import { ErrorCode } from 'expo-iap';
 
-export type StoreErrorKind = 'cancelled' | 'pending' | 'alreadyOwned' | 'unavailable' | 'refused';
+type StoreErrorKind = 'cancelled' | 'pending' | 'alreadyOwned' | 'unavailable' | 'refused';
 
 const KIND_BY_ERROR_CODE = new Map<unknown, StoreErrorKind>([
   [ErrorCode.UserCancelled, 'cancelled'],

@@ -27,7 +27,7 @@ function isUnacknowledged(purchase: Iap.Purchase): boolean {
   return 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid === false;
 }
 
-/** `PurchaseService` on the App Store and Google Play. One instance lives as long as the app. */
+/** `PurchaseService` on the App Store and Google Play. The app creates one instance and never disposes of it. */
 export class StorePurchaseService implements PurchaseService {
   private readonly productId: string;
   private readonly connection = new StoreConnection();
@@ -53,7 +53,7 @@ export class StorePurchaseService implements PurchaseService {
       const products = await this.connection.runQuery(() =>
         Iap.fetchProducts({ skus: [this.productId], type: 'in-app' }),
       );
-      // Google Play answers an unknown product id with an empty price.
+      // Google Play returns an empty price for an unknown product id.
       const displayPrice = products?.[0]?.displayPrice;
       return displayPrice ? { displayPrice } : null;
     } catch {
@@ -102,7 +102,7 @@ export class StorePurchaseService implements PurchaseService {
     if (paidPurchases.length > 0) return 'owned';
     if (purchases.some(isPending)) return 'pending';
 
-    // Both stores answer from a cache when they are unreachable, so an empty list alone proves nothing.
+    // Both stores return cached purchases when they are unreachable, so an empty list is inconclusive.
     const { isInternetReachable } = await getNetworkStateAsync();
     const isStoreReachable = isInternetReachable === true && (await this.fetchProduct()) !== null;
     return isStoreReachable ? 'notOwned' : 'unavailable';
