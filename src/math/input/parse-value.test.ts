@@ -48,6 +48,16 @@ test.each([
   ['0,125', '1/8'],
   ['3,1416', '3927/1250'],
   ['45°', '45'],
+  ['45º', '45'],
+  ['45 deg', '45'],
+  ['45 Degrees', '45'],
+  ['2\\pi/3', '2π/3'],
+  ['½', '1/2'],
+  ['-¾ π', '−3π/4'],
+  ['(-2)', '−2'],
+  ['-(pi/3)', '−π/3'],
+  ['(5*pi) / 6', '5π/6'],
+  ['(3/4)*pi', '3π/4'],
 ])('parses the pasted text %j as %s', (text, expected) => {
   expect(formatParsedValue(text)).toBe(expected);
 });
@@ -58,6 +68,10 @@ test.each([
   ['1e5', 'invalidCharacter'],
   ['2*3', 'invalidCharacter'],
   ['2²', 'invalidCharacter'],
+  ['1½', 'invalidCharacter'],
+  ['½2', 'invalidCharacter'],
+  ['(2)3', 'invalidCharacter'],
+  ['1/(2π)', 'invalidCharacter'],
   ['4°5', 'invalidCharacter'],
   ['1,000', 'ambiguousComma'],
   ['−12,345.6', 'ambiguousComma'],

@@ -35,6 +35,12 @@ const VALUE_PATTERN = /^(−)?(?=[\d.π])(\d+\.?\d*|\.\d+)?(π)?(?:\/(\d+\.?\d*|
 /** A number whose comma could separate thousands: 1,000, but not 0,125 or 1,5. */
 const THOUSANDS_PATTERN = /(?:^|[^\d.,])[1-9]\d{0,2},\d{3}(?!\d)/;
 
+/** Matches in ½ and −¾π, but not in 1½ or ½2, where the expanded digits would join their neighbors. */
+const LEADING_VULGAR_FRACTION_PATTERN = /^−?[¼-¾⅐-⅞](?![\d.,])/;
+
+/** Captures the sign and the contents in −(π/3), (5π)/6 and (3/4)π, but does not match 1/(2π) or (2)3. */
+const REDUNDANT_PARENTHESES_PATTERN = /^(−?)\(([^()]*[\dπ])\)(?=$|[π/°])/;
+
 /** The first pattern that matches a text outside the grammar gives its error code. */
 const ERROR_PATTERNS: readonly { pattern: RegExp; error: ParseErrorCode }[] = [
   { pattern: /[^\d.−/π°\s]|°./, error: 'invalidCharacter' },
@@ -53,10 +59,13 @@ function normalizeText(text: string): string {
   return text
     .replace(/[\u200b-\u200f\u2060-\u2064]/g, '')
     .replace(/[-\u2010-\u2014]/g, '−')
+    .replace(/\\?pi|π|𝜋/gi, 'π')
+    .replace(/[º˚]|deg(?:rees?)?$/i, '°')
+    .replace(/\s*([−+/⁄∕÷π°*·⋅×()])\s*/g, '$1')
+    .replace(LEADING_VULGAR_FRACTION_PATTERN, (fraction) => fraction.normalize('NFKD'))
     .replace(/[⁄∕÷]/g, '/')
-    .replace(/pi|π|𝜋/gi, 'π')
-    .replace(/\s*([−+/π°*·⋅×])\s*/g, '$1')
-    .replace(/([\d.])[*·⋅×]π/, '$1π')
+    .replace(/([\d.)])[*·⋅×]π/, '$1π')
+    .replace(REDUNDANT_PARENTHESES_PATTERN, '$1$2')
     .replace(/^\+(?!−)/, '');
 }
 
