@@ -10,19 +10,23 @@ export const QUADRANT_NUMERALS: Record<Quadrant, string> = { 1: 'I', 2: 'II', 3:
 
 type InterpolationValues = Record<keyof TextValues | 'capitalizedFn', string>;
 
-function formatTextValues(t: TFunction, { fn, quadrant, formula }: TextValues = {}): InterpolationValues {
+function formatTextValues(
+  t: TFunction,
+  { fn, quadrant, formula, poles }: TextValues = {},
+): InterpolationValues {
   const functionName = fn ? t(`common.functionNames.${fn}`) : '';
   return {
     fn: functionName,
     capitalizedFn: functionName.charAt(0).toUpperCase() + functionName.slice(1),
     quadrant: quadrant ? QUADRANT_NUMERALS[quadrant] : '',
     formula: formula ? formatPlainText(formula) : '',
+    poles: poles ? formatPlainText(poles) : '',
   };
 }
 
 export function describeStep(t: TFunction, step: Step): { title: string; explanation: string } {
   const values = formatTextValues(t, step.textValues);
-  const notes = (step.noteIds ?? []).map((noteId) => t(`steps.notes.${noteId}`));
+  const notes = (step.noteIds ?? []).map((noteId) => t(`steps.notes.${noteId}`, values));
   return {
     title: t(`steps.rules.${step.ruleId}.title`, values),
     explanation: [t(`steps.rules.${step.ruleId}.explanation`, values), ...notes].join(' '),
@@ -30,10 +34,15 @@ export function describeStep(t: TFunction, step: Step): { title: string; explana
 }
 
 export function describeProof(t: TFunction, proof: Proof): { title: string; claim: string } {
-  return {
-    title: t(`proofs.claims.${proof.claimId}.title`),
-    claim: t(`proofs.claims.${proof.claimId}.claim`, formatTextValues(t, proof.textValues)),
-  };
+  const { claimId, textValues, parityExclusion } = proof;
+  const title = t(`proofs.claims.${claimId}.title`);
+  const claim = t(`proofs.claims.${claimId}.claim`, formatTextValues(t, textValues));
+  if (!parityExclusion) return { title, claim };
+  const cause = t(
+    `proofs.parityExclusions.${parityExclusion.causeId}`,
+    formatTextValues(t, parityExclusion.textValues),
+  );
+  return { title, claim: `${cause} ${claim}` };
 }
 
 export function describeProofReason(t: TFunction, line: ProofLine): string {

@@ -4,7 +4,7 @@ import { parseReal } from './oracle';
 
 const SEED = 20270109;
 
-function createDigits(maxLength) {
+function createDigitsArbitrary(maxLength) {
   return fc.string({ unit: fc.constantFrom(...'0123456789'), minLength: 1, maxLength, size: 'max' });
 }
 
@@ -22,23 +22,23 @@ const simpleMagnitude = fc.oneof(
   smallInteger,
   joinParts(smallInteger, '/', fc.constantFrom('2', '3', '4', '6')),
   fc.integer({ min: 1, max: 48 }).map((multiple) => String(15 * multiple)),
-  joinParts(createDigits(1), '.', createDigits(2)),
+  joinParts(createDigitsArbitrary(1), '.', createDigitsArbitrary(2)),
 );
 
 /** Up to 30 characters, which leaves room for a sign and π. */
 const extremeMagnitude = fc.oneof(
-  createDigits(30),
-  joinParts(createDigits(6), '.', createDigits(23)),
-  joinParts(createDigits(15), '/', smallInteger, createDigits(12)),
-  joinParts(createDigits(6), '/', fc.constantFrom('2', '3', '4', '6')),
+  createDigitsArbitrary(30),
+  joinParts(createDigitsArbitrary(6), '.', createDigitsArbitrary(23)),
+  joinParts(createDigitsArbitrary(15), '/', smallInteger, createDigitsArbitrary(12)),
+  joinParts(createDigitsArbitrary(6), '/', fc.constantFrom('2', '3', '4', '6')),
   joinParts(
     '.',
     fc.nat(26).map((zeroCount) => '0'.repeat(zeroCount)),
-    createDigits(3),
+    createDigitsArbitrary(3),
   ),
 );
 
-function createInputs(magnitude) {
+function createInputsArbitrary(magnitude) {
   const rational = joinParts(fc.constantFrom('', '−'), magnitude);
   const value = joinParts(rational, fc.constantFrom('', '', '', 'π'));
   const factor = value.filter((text) => !parseReal(text).isZero());
@@ -60,9 +60,12 @@ function createInputs(magnitude) {
   );
 }
 
-export const textbookInputs = createInputs(simpleMagnitude);
+export const textbookInputs = createInputsArbitrary(simpleMagnitude);
 
-export const anyInputs = fc.oneof(textbookInputs, createInputs(fc.oneof(simpleMagnitude, extremeMagnitude)));
+export const anyInputs = fc.oneof(
+  textbookInputs,
+  createInputsArbitrary(fc.oneof(simpleMagnitude, extremeMagnitude)),
+);
 
 /** Runs `assertion` on `runCount` values of `arbitrary`, with a fixed seed. */
 export function assertForAll(arbitrary, runCount, assertion) {

@@ -7,7 +7,7 @@ const APPROXIMATION_TOLERANCE = 1e-3;
 
 /** Returns the value of a numeric expression, with degrees converted to radians. `scope.f` evaluates f. */
 export function evaluateExpression(expression, scope) {
-  const evaluate = (operand) => evaluateExpression(operand, scope);
+  const evaluateOperand = (operand) => evaluateExpression(operand, scope);
   switch (expression.kind) {
     case 'number':
       return new Real(expression.digits);
@@ -18,35 +18,35 @@ export function evaluateExpression(expression, scope) {
     case 'variable':
       return new Real(scope[expression.name]);
     case 'negation':
-      return evaluate(expression.operand).neg();
+      return evaluateOperand(expression.operand).neg();
     case 'sum':
       return expression.rest.reduce(
-        (sum, { operator, operand }) => sum.plus(evaluate(operand).times(operator === '+' ? 1 : -1)),
-        evaluate(expression.first),
+        (sum, { operator, operand }) => sum.plus(evaluateOperand(operand).times(operator === '+' ? 1 : -1)),
+        evaluateOperand(expression.first),
       );
     case 'product':
-      return expression.factors.map(evaluate).reduce((product, factor) => product.times(factor));
+      return expression.factors.map(evaluateOperand).reduce((product, factor) => product.times(factor));
     case 'fraction':
-      return evaluate(expression.numerator).div(evaluate(expression.denominator));
+      return evaluateOperand(expression.numerator).div(evaluateOperand(expression.denominator));
     case 'power':
-      return evaluate(expression.base).pow(expression.exponent);
+      return evaluateOperand(expression.base).pow(expression.exponent);
     case 'radical':
-      return evaluate(expression.radicand).sqrt();
+      return evaluateOperand(expression.radicand).sqrt();
     case 'call':
-      return (FUNCTIONS[expression.name] ?? scope.f)(evaluate(expression.argument));
+      return (FUNCTIONS[expression.name] ?? scope.f)(evaluateOperand(expression.argument));
     case 'absolute':
-      return evaluate(expression.operand).abs();
+      return evaluateOperand(expression.operand).abs();
     case 'degrees':
-      return evaluate(expression.operand).times(DEGREE);
+      return evaluateOperand(expression.operand).times(DEGREE);
     case 'parentheses':
     case 'highlight':
-      return evaluate(expression.operand);
+      return evaluateOperand(expression.operand);
     default:
       throw new TypeError(`expression must be numeric, received kind ${expression.kind}`);
   }
 }
 
-export function removeHighlight(expression) {
+function removeHighlight(expression) {
   return expression.kind === 'highlight' ? expression.operand : expression;
 }
 
@@ -100,13 +100,19 @@ function isLinkTrue(left, operator, right, scope) {
   );
 }
 
-/** Checks every link of a relation against the last operand before it that is not an approximation. */
+/**
+ * Checks every link of a relation against the last operand before it that is not an approximation. A decimal
+ * after a formula with rounded operands must also be the rounded value of that formula.
+ */
 export function isRelationTrue({ first, rest }, scope) {
-  let left = first;
+  let exactOperand = first;
+  let previousOperand = first;
   return rest.every(({ operator, operand }) => {
     const right = removeHighlight(operand);
-    const isTrue = isLinkTrue(left, operator, right, scope);
-    if (operator !== '≈') left = right;
-    return isTrue;
+    const followsRoundedFormula = previousOperand !== exactOperand && isDecimalLiteral(right);
+    const leftOperands = followsRoundedFormula ? [exactOperand, previousOperand] : [exactOperand];
+    if (operator !== '≈') exactOperand = right;
+    previousOperand = right;
+    return leftOperands.every((left) => isLinkTrue(left, operator, right, scope));
   });
 }

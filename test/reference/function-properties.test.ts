@@ -1,6 +1,6 @@
 import { anyInputs, assertForAll, textbookInputs } from './arbitraries';
 import { evaluateExpression } from './evaluate-expression';
-import { createOracle, removeNoise } from './oracle';
+import { createOracle, removeRoundingError } from './oracle';
 import { solveInputs } from './solve';
 import { createGenericScope } from './statements';
 
@@ -8,8 +8,8 @@ function findParity(oracle) {
   const { x } = createGenericScope(oracle);
   const value = oracle.getValue(x);
   const mirroredValue = oracle.getValue(x.neg());
-  if (removeNoise(value.minus(mirroredValue)).isZero()) return 'even';
-  return removeNoise(value.plus(mirroredValue)).isZero() ? 'odd' : 'neither';
+  if (removeRoundingError(value.minus(mirroredValue)).isZero()) return 'even';
+  return removeRoundingError(value.plus(mirroredValue)).isZero() ? 'odd' : 'neither';
 }
 
 function countZerosPerPeriod(inputs) {
@@ -25,7 +25,7 @@ function listFamilies({ zeros, maximum, minimum, poles }) {
 
 function isNormalized({ exact }) {
   const [previous, offset] = [-1, 0].map((k) =>
-    removeNoise(evaluateExpression(exact.rest[0].operand, { k })),
+    removeRoundingError(evaluateExpression(exact.rest[0].operand, { k })),
   );
   return previous.lt(0) && offset.gte(0);
 }
@@ -49,7 +49,7 @@ test('the double of f(x) is within a relative 1e-10 of decimal.js', () => {
     500,
     (inputs) => {
       const oracle = createOracle(inputs);
-      const expected = removeNoise(oracle.getValue(oracle.variables.x)).toNumber();
+      const expected = removeRoundingError(oracle.getValue(oracle.variables.x)).toNumber();
 
       const { value } = solveInputs({ ...inputs, mode: 'x' }).result.evaluation.value;
 

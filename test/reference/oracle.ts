@@ -6,26 +6,26 @@ export const Real = Decimal.clone({ precision: 300 });
 export const PI = Real.acos(-1);
 export const DEGREE = PI.div(180);
 
-/** Exceeds the oracle's own rounding error, and is below any non-zero value of the generated inputs. */
-const NOISE_DECIMAL_PLACES = 170;
+/** The last of this many decimal places is above the oracle's rounding error and below any non-zero value of the generated inputs. */
+const RELIABLE_DIGIT_COUNT = 170;
 
 /** Arguments that differ only by rounding errors beyond this many decimal places share a result. */
-const MEMO_DECIMAL_PLACES = 280;
+const CACHE_KEY_DIGIT_COUNT = 280;
 
 /** A sine at 300 digits takes milliseconds, and one solution repeats a few angles many times. */
-function memoize(compute) {
+function memoizeFunction(compute) {
   const results = new Map();
   return (argument) => {
-    const key = argument.toFixed(MEMO_DECIMAL_PLACES);
+    const key = argument.toFixed(CACHE_KEY_DIGIT_COUNT);
     if (!results.has(key)) results.set(key, compute(argument));
     return results.get(key);
   };
 }
 
-const computeReducedSine = memoize((angle) => angle.sin());
+const computeReducedSine = memoizeFunction((angle) => angle.sin());
 const sin = (angle) => computeReducedSine(angle.mod(PI.times(2)));
 const cos = (angle) => sin(angle.plus(PI.div(2)));
-const arcsin = memoize((value) => value.asin());
+const arcsin = memoizeFunction((value) => value.asin());
 
 export const FUNCTIONS = {
   sin,
@@ -36,17 +36,17 @@ export const FUNCTIONS = {
   cot: (angle) => cos(angle).div(sin(angle)),
   arcsin,
   arccos: (value) => PI.div(2).minus(arcsin(value)),
-  arctan: memoize((value) => value.atan()),
+  arctan: memoizeFunction((value) => value.atan()),
 };
 
 const DENOMINATORS = { tan: cos, sec: cos, cot: sin, csc: sin };
 
-export function removeNoise(value) {
-  return value.toDecimalPlaces(NOISE_DECIMAL_PLACES);
+export function removeRoundingError(value) {
+  return value.toDecimalPlaces(RELIABLE_DIGIT_COUNT);
 }
 
 export function roundForDisplay(value) {
-  return removeNoise(value).toSignificantDigits(value.abs().lt(1) ? 6 : 7, Real.ROUND_HALF_UP);
+  return removeRoundingError(value).toSignificantDigits(value.abs().lt(1) ? 6 : 7, Real.ROUND_HALF_UP);
 }
 
 export function parseReal(text) {

@@ -11,14 +11,14 @@ export function createTestCanvas(width: number, height: number, fontSize = 14) {
   };
 }
 
-/** Returns one line for each label that covers another label, one of `markerRects` or an edge of the canvas. */
+/** Returns one line for each label that overlaps another label, one of `markerRects` or an edge of the canvas. */
 export function listLabelCollisions(labels, markerRects, size) {
   return labels.flatMap(({ text, rect }, index) => [
     ...labels
       .slice(index + 1)
-      .flatMap((other) => (intersectsRect(rect, other.rect) ? [`${text} covers ${other.text}`] : [])),
+      .flatMap((other) => (intersectsRect(rect, other.rect) ? [`${text} overlaps ${other.text}`] : [])),
     ...markerRects.flatMap((markerRect) =>
-      intersectsRect(rect, markerRect) ? [`${text} covers a marker`] : [],
+      intersectsRect(rect, markerRect) ? [`${text} overlaps a marker`] : [],
     ),
     ...(containsRect({ x: 0, y: 0, ...size }, rect) ? [] : [`${text} crosses an edge`]),
   ]);

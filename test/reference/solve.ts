@@ -13,3 +13,7 @@ export function parseInputs(inputs: Partial<CalculatorInputs>) {
 export function solveInputs(inputs: Partial<CalculatorInputs>) {
   return computeSolution(parseInputs(inputs));
 }
+
+export function findStep(inputs: Partial<CalculatorInputs>, ruleId: string) {
+  return solveInputs(inputs).steps.find((step) => step.ruleId === ruleId);
+}

@@ -1,13 +1,19 @@
-import { buildCall, buildEquation, buildRelation } from '@/math/expression/builders';
+import {
+  buildCall,
+  buildEquation,
+  buildFraction,
+  buildNegation,
+  buildRelation,
+  buildSum,
+} from '@/math/expression/builders';
 import { buildValueChain } from '@/math/expression/display-number';
 import { formatPlainText } from '@/math/expression/format-plain-text';
 import { SYMBOLS } from '@/math/expression/symbols';
+import { F_OF_X } from '@/math/functions/function-expression';
 
 import { evaluateExpression, isRelationTrue } from './evaluate-expression';
 
 // A statement is a printed relation together with the variable values at which it must be true.
-
-const F_OF_X = buildCall('f', SYMBOLS.x);
 
 function bindX(oracle, scope, x) {
   return { ...scope, x, θ: oracle.getAngle(x) };
@@ -35,12 +41,16 @@ function listFamilyStatements(oracle, { rule, lines }, scope) {
   }));
 }
 
-/** The lines come in groups of three: an inequality in k, the values of k and the values of x. */
-function listSelectionStatements([inequality, indices, positions, ...laterLines], scope) {
-  if (!inequality) return [];
+/** Each family has a group of lines: inequalities in k, then the values of k, then the values of x. */
+function listSelectionStatements(lines, scope) {
+  if (lines.length === 0) return [];
+  const inequalityCount = lines.findIndex((line) => line.first.name === 'k');
+  const inequalities = lines.slice(0, inequalityCount);
+  const [indices, positions, ...laterLines] = lines.slice(inequalityCount);
+  const familyTerm = inequalities[0].rest[0].operand;
   const statements = indices.rest[0].operand.items.flatMap((k, index) => {
-    const position = buildEquation(inequality.rest[0].operand, positions.rest[0].operand.items[index]);
-    return [inequality, position].map((relation) => ({
+    const position = buildEquation(familyTerm, positions.rest[0].operand.items[index]);
+    return [...inequalities, position].map((relation) => ({
       relation,
       scope: { ...scope, k: evaluateExpression(k, scope) },
     }));
@@ -48,16 +58,30 @@ function listSelectionStatements([inequality, indices, positions, ...laterLines]
   return [...statements, ...listSelectionStatements(laterLines, scope)];
 }
 
-function listUnconditionalRelations({ ruleId, rule, lines }) {
-  if (ruleId === 'findInterval') return [buildEquation(rule, lines[0].first), ...lines];
-  if (ruleId !== 'isolateFunction') return rule ? [rule, ...lines] : lines;
-  // f(x) = 0 may have no solution, so its two forms are compared with f and with −d/a instead.
+function buildSideDifference({ first, rest }) {
+  return buildSum(first, buildNegation(rest[0].operand));
+}
+
+/** f(x) = 0 may have no solution, so the difference of each equation's sides is compared with f or f/a. */
+function listIsolationRelations({ rule, lines }) {
   return [
-    buildEquation(lines[0].first, F_OF_X),
-    buildEquation(lines[1].rest[0].operand, rule.rest[0].operand),
+    ...lines.slice(0, -1).map((line) => buildEquation(buildSideDifference(line), F_OF_X)),
+    ...[rule, lines.at(-1)].map((line) =>
+      buildEquation(buildSideDifference(line), buildFraction(F_OF_X, SYMBOLS.a)),
+    ),
   ];
 }
 
+function listUnconditionalRelations(step) {
+  const { ruleId, rule, lines } = step;
+  if (ruleId === 'isolateFunction') return listIsolationRelations(step);
+  if (!rule) return lines;
+  // A rule that is not a relation is the general form of the first line's left side.
+  return [rule.kind === 'relation' ? rule : buildEquation(rule, lines[0].first), ...lines];
+}
+
+/** Matches the steps whose rule holds at the entered x only. */
+const POINT_RULE_PATTERN = /^(findAngle|useReferenceAngle|multiplyBy)/;
 const FAMILY_RULE_PATTERN = /^find(RestrictedDomain|Poles|\w*Zeros|\w*Maxima|\w*Minima)$/;
 
 export function listStepStatements(oracle, { steps }) {
@@ -68,7 +92,7 @@ export function listStepStatements(oracle, { steps }) {
   return steps.flatMap((step) => {
     const definition = step.lines.find((line) => ['φ', 'α'].includes(line.first.name));
     if (definition) definitions[definition.first.name] = evaluateExpression(definition.rest[0].operand, {});
-    const scope = { ...(step.ruleId === 'findAngle' ? pointScope : genericScope), ...definitions };
+    const scope = { ...(POINT_RULE_PATTERN.test(step.ruleId) ? pointScope : genericScope), ...definitions };
     if (FAMILY_RULE_PATTERN.test(step.ruleId)) return listFamilyStatements(oracle, step, scope);
     if (step.ruleId.startsWith('select')) return listSelectionStatements(step.lines, scope);
     return listUnconditionalRelations(step).map((relation) => ({ relation, scope }));

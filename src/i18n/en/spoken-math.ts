@@ -3,7 +3,6 @@ export const spokenMath = {
     pi: 'pi',
     infinity: 'infinity',
     reals: 'the real numbers',
-    integers: 'the integers',
     θ: 'theta',
     φ: 'phi',
     α: 'alpha',

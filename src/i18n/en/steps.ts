@@ -1,19 +1,22 @@
 import type { StepNoteId, StepRuleId } from '@/math/solution/steps/step';
 
+// U+2011 (hyphen) and U+00A0 (space) prevent a line break inside a term or a relation.
 const rules = {
-  findAngle: { title: 'Find the angle', explanation: 'Put x into the function and work out the inside.' },
+  findAngle: { title: 'Find the angle', explanation: 'Substitute x to get the angle θ.' },
   removeFullTurns: {
     title: 'Remove full turns',
     explanation:
-      'A full turn of {{formula}} leads back to the same point on the unit circle, so keep only the remainder φ.',
+      'Any number k of full turns of {{formula}} brings an angle θ back to the same point on the unit circle. Keep only the remainder φ.',
   },
   useReferenceAnglePositive: {
     title: 'Use the reference angle',
-    explanation: 'α is the acute angle to the x-axis. In quadrant {{quadrant}}, {{fn}} is positive.',
+    explanation:
+      'The angle {{formula}} ends in quadrant {{quadrant}}, where the {{fn}} is positive. Its reference angle α is the acute angle to the x\u2011axis.',
   },
   useReferenceAngleNegative: {
     title: 'Use the reference angle',
-    explanation: 'α is the acute angle to the x-axis. In quadrant {{quadrant}}, {{fn}} is negative.',
+    explanation:
+      'The angle {{formula}} ends in quadrant {{quadrant}}, where the {{fn}} is negative. Its reference angle α is the acute angle to the x\u2011axis.',
   },
   readStandardValue: {
     title: 'Read the standard value',
@@ -29,12 +32,12 @@ const rules = {
   },
   approximateValue: {
     title: 'Work out the decimal',
-    explanation: 'This is not a standard angle, so the value is rounded.',
+    explanation: 'This is not a standard angle of the unit circle, so its value is a rounded decimal.',
   },
   detectPole: {
     title: 'Check the denominator',
     explanation:
-      'The {{fn}} is 0, and you can’t divide by 0. So f is undefined here: it has a pole (vertical asymptote).',
+      'The {{fn}} of this angle is 0, and you can’t divide by 0. So f is undefined here: it has a pole (vertical asymptote).',
   },
   detectNearPole: {
     title: 'Check the denominator',
@@ -48,29 +51,32 @@ const rules = {
   },
   addVerticalShift: {
     title: 'Add the vertical shift',
-    explanation: 'd moves every value up or down by the same amount.',
+    explanation: 'The shift d moves every value up or down by the same amount.',
   },
 
   findPeriod: {
     title: 'Find the period',
-    explanation: 'The {{fn}} repeats every {{formula}}. Divide that by |b|.',
+    explanation: 'The {{fn}} repeats every {{formula}}. Divide that by |b| to get the period T.',
   },
   findAmplitude: {
     title: 'Find the amplitude',
-    explanation: 'The amplitude is how far the graph rises and falls from its middle.',
+    explanation: 'The amplitude |a| is how far the graph rises and falls from its midline.',
   },
   findStretchFactor: {
     title: 'Find the stretch factor',
-    explanation: 'The {{fn}} grows without bound, so it has no amplitude. |a| scales it vertically.',
+    explanation:
+      'The {{fn}} grows without bound, so it has no amplitude. The factor |a| scales it vertically.',
   },
   findMidline: { title: 'Find the midline', explanation: 'The graph is centered on this horizontal line.' },
   findPhaseShiftLeft: {
     title: 'Find the phase shift',
-    explanation: 'The angle is 0 at x = h. As h is negative, the graph moves {{formula}} to the left.',
+    explanation:
+      'The phase shift h is the x at which the angle is 0. As h is negative, the graph moves {{formula}} to the left.',
   },
   findPhaseShiftRight: {
     title: 'Find the phase shift',
-    explanation: 'The angle is 0 at x = h. As h is positive, the graph moves {{formula}} to the right.',
+    explanation:
+      'The phase shift h is the x at which the angle is 0. As h is positive, the graph moves {{formula}} to the right.',
   },
   findFullDomain: {
     title: 'Find the domain',
@@ -78,27 +84,36 @@ const rules = {
   },
   findRestrictedDomain: {
     title: 'Find the domain',
-    explanation:
-      'The function divides by the {{fn}}, so leave out every x whose angle θ makes it 0. k is any integer.',
+    explanation: 'The function divides by the {{fn}}, so leave out every x whose angle θ makes the {{fn}} 0.',
   },
-  findBoundedRange: { title: 'Find the range', explanation: 'The {{fn}} takes every value from −1 to 1.' },
+  findBoundedRange: {
+    title: 'Find the range',
+    explanation: 'The {{fn}} takes every value from −1 to 1, so f reaches |a| below and above its midline.',
+  },
   findSplitRange: {
     title: 'Find the range',
-    explanation: 'The {{fn}} takes every value except those between −1 and 1.',
+    explanation:
+      'The {{fn}} takes every value up to −1 and from 1 on, so f stays at least |a| away from its midline.',
   },
   findFullRange: {
     title: 'Find the range',
     explanation: 'Between two poles the {{fn}} takes every real value, so there is no maximum or minimum.',
   },
-  findMaxima: { title: 'Find the maxima', explanation: 'f is highest where the {{fn}} is {{formula}}.' },
-  findMinima: { title: 'Find the minima', explanation: 'f is lowest where the {{fn}} is {{formula}}.' },
+  findMaxima: {
+    title: 'Find the maxima',
+    explanation: 'f is highest where the {{fn}} of the angle θ is {{formula}}.',
+  },
+  findMinima: {
+    title: 'Find the minima',
+    explanation: 'f is lowest where the {{fn}} of the angle θ is {{formula}}.',
+  },
   findLocalMaxima: {
     title: 'Find the local maxima',
-    explanation: 'Each lower branch is highest where the {{fn}} is {{formula}}.',
+    explanation: 'Each lower branch is highest where the {{fn}} of the angle θ is {{formula}}.',
   },
   findLocalMinima: {
     title: 'Find the local minima',
-    explanation: 'Each upper branch is lowest where the {{fn}} is {{formula}}.',
+    explanation: 'Each upper branch is lowest where the {{fn}} of the angle θ is {{formula}}.',
   },
   findPoles: {
     title: 'Find the poles',
@@ -106,21 +121,22 @@ const rules = {
   },
   findKeyPoints: {
     title: 'Find the key points',
-    explanation: 'To sketch one cycle, start at {{formula}} and go a quarter period at a time.',
+    explanation:
+      'To sketch one cycle, start at x\u00a0=\u00a0{{formula}} and go a quarter period at a time. Work out f at each stop.',
   },
 
   findZeros: {
     title: 'Find the zeros',
-    explanation: 'f is 0 where the {{fn}} of its angle θ is 0. k is any integer.',
+    explanation: 'f is 0 where the {{fn}} of the angle θ is 0.',
   },
   isolateFunction: {
     title: 'Set f(x) to 0',
-    explanation: 'To find the zeros, get the {{fn}} alone on one side.',
+    explanation: 'To find the zeros, get the {{fn}} of the angle θ alone on one side.',
   },
   findTouchingZeros: {
     title: 'Find the zeros',
     explanation:
-      'The {{fn}} is {{formula}} only where it turns, so the graph touches the x-axis once per period.',
+      'The {{fn}} is {{formula}} only at turning points, so the graph just touches the x\u2011axis once per period.',
   },
   findZeroReferenceAngle: {
     title: 'Find the reference angle of the zeros',
@@ -136,7 +152,7 @@ const rules = {
   },
   excludeSplitZeros: {
     title: 'Check for zeros',
-    explanation: 'The {{fn}} has no values between −1 and 1, so it is never {{formula}}. There are no zeros.',
+    explanation: 'The {{fn}} is at most −1 or at least 1, so it is never {{formula}}. There are no zeros.',
   },
 
   findInterval: {
@@ -163,10 +179,17 @@ const rules = {
 
 const notes = {
   negativeFactor: 'A negative a flips the graph, so maxima and minima swap.',
+  divideByB: 'Divide by b to get x.',
+  subtractC: 'Subtract c to get x.',
+  subtractThenDivide: 'Subtract c, then divide by b.',
+  divideThenSubtract: 'Divide by b, then subtract c.',
+  integerIndex: 'Here k is any integer.',
   normalizedFamily:
-    'As k is any integer, the last line gives the same values, counted up from the first x ≥ 0.',
+    'Here k is any integer, so you can rewrite the same values to start at the smallest one that isn’t negative.',
+  keyPointPoles: 'At x\u00a0=\u00a0{{poles}} there is no value: draw a vertical asymptote.',
   rationalDenominator: 'Multiply top and bottom by the root to clear it from the denominator.',
-  unroundedValues: 'The result is worked out with all digits, then rounded.',
+  unroundedValues:
+    'Keep all digits and round only at the end: the rounded value above would give a different result.',
 } as const satisfies Record<StepNoteId, string>;
 
 export const steps = { rules, notes } as const;

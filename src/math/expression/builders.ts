@@ -35,6 +35,11 @@ export function buildSum(...terms: Expression[]): Expression {
   return { kind: 'sum', first, rest: nonZeroTerms.slice(1).map(createSumTerm) };
 }
 
+/** Builds `value + shift`. A `shift` of 0 is omitted, but a substituted `value` of 0 is kept: 0 − 1. */
+export function buildShiftedValue(value: Expression, shift: Expression): Expression {
+  return isNonZeroTerm(shift) ? { kind: 'sum', first: value, rest: [createSumTerm(shift)] } : value;
+}
+
 /** Builds `left·right` without simplification. */
 export function buildProduct(left: Expression, right: Expression): Expression {
   const factors = [encloseOperand(left, 'firstFactor'), encloseOperand(right, 'laterFactor')];

@@ -7,8 +7,9 @@ import {
   MAX_POSITIONAL,
   type Notation,
 } from './number-builders';
+import { removeLeadingMinus } from './parentheses';
 import type { AngleUnit } from '../numbers/angle-unit';
-import { approximateSum, type Approximation } from '../numbers/approximation';
+import { approximateExact, type Approximation } from '../numbers/approximation';
 import { findNearbyPiMultiple } from '../numbers/pi-form';
 import { PiPolynomial } from '../numbers/pi-polynomial';
 
@@ -22,6 +23,8 @@ export interface DisplayNumber {
   /** The value as a rational multiple of π. If `isExact`, its expression is `exact`. */
   piForm: { expression: Expression; isExact: boolean } | null;
   value: number;
+  /** The value of `decimal`. */
+  rounded: number;
 }
 
 function findApproximatePiForm(value: number): DisplayNumber['piForm'] {
@@ -37,15 +40,15 @@ export function createIrrationalDisplayNumber(
 ): DisplayNumber {
   const decimal = buildRoundedDecimal(rounded);
   if (angleUnit === 'degrees') {
-    return { exact, decimal: buildDegrees(decimal), isDecimalExact: false, piForm: null, value };
+    return { exact, decimal: buildDegrees(decimal), isDecimalExact: false, piForm: null, value, rounded };
   }
-  return { exact, decimal, isDecimalExact: false, piForm: findApproximatePiForm(value), value };
+  return { exact, decimal, isDecimalExact: false, piForm: findApproximatePiForm(value), value, rounded };
 }
 
 function createIntegerDisplayNumber(value: number, angleUnit: AngleUnit): DisplayNumber {
   const integer = buildInteger(value);
   const exact = angleUnit === 'degrees' ? buildDegrees(integer) : integer;
-  return { exact, decimal: exact, isDecimalExact: true, piForm: null, value };
+  return { exact, decimal: exact, isDecimalExact: true, piForm: null, value, rounded: value };
 }
 
 /** Creates the display forms of an exact number. Pass `angleUnit` for an angle or an x coordinate. */
@@ -54,23 +57,21 @@ export function createDisplayNumber(
   angleUnit: AngleUnit = 'radians',
   notation: Notation = 'fraction',
 ): DisplayNumber {
-  const value = exactValue.toNumber();
-  if (Math.abs(value) < MAX_POSITIONAL && exactValue.isInteger())
-    return createIntegerDisplayNumber(value, angleUnit);
-  const { rounded } = approximateSum(
-    [value],
-    (PreciseDecimal) => new PreciseDecimal(exactValue.toDecimalString()),
-  );
+  if (exactValue.isInteger()) {
+    const integer = exactValue.toNumber();
+    if (Math.abs(integer) < MAX_POSITIONAL) return createIntegerDisplayNumber(integer, angleUnit);
+  }
+  const { value, rounded } = approximateExact(exactValue);
   const exact = buildAngle(exactValue, angleUnit, notation);
   const decimal = buildRoundedDecimal(rounded);
   const isDecimalExact = exactValue.isRational() && exactValue.equals(PiPolynomial.fromNumber(rounded));
   if (angleUnit === 'degrees') {
-    return { exact, decimal: buildDegrees(decimal), isDecimalExact, piForm: null, value };
+    return { exact, decimal: buildDegrees(decimal), isDecimalExact, piForm: null, value, rounded };
   }
   const piForm = exactValue.isPiMultiple()
     ? { expression: exact, isExact: true }
     : findApproximatePiForm(value);
-  return { exact, decimal, isDecimalExact, piForm, value };
+  return { exact, decimal, isDecimalExact, piForm, value, rounded };
 }
 
 function isNumeral(expression: Expression): boolean {
@@ -86,6 +87,12 @@ export function isDecimalRedundant({ exact, isDecimalExact }: DisplayNumber): bo
 /** Returns the exact form, or the decimal where there is none. */
 export function getPrimaryForm({ exact, decimal }: DisplayNumber): Expression {
   return exact ?? decimal;
+}
+
+/** Builds the primary form of |value|. `value` must be a single term. */
+export function buildMagnitude(value: DisplayNumber): Expression {
+  const expression = getPrimaryForm(value);
+  return removeLeadingMinus(expression) ?? expression;
 }
 
 /** Returns the distinct forms in order, at least one: `= √3`, `≈ 1.732051`, then an approximate π-form. */

@@ -1,6 +1,6 @@
 export type VariableName = 'a' | 'b' | 'c' | 'd' | 'h' | 'k' | 'n' | 'x' | 'y' | 'T' | 'θ' | 'φ' | 'α';
 
-export type ConstantName = 'pi' | 'infinity' | 'reals' | 'integers';
+export type ConstantName = 'pi' | 'infinity' | 'reals';
 
 export type CallName = 'f' | 'sin' | 'cos' | 'tan' | 'csc' | 'sec' | 'cot' | 'arcsin' | 'arccos' | 'arctan';
 

@@ -65,3 +65,8 @@ export function formatPlainText(expression: Expression): string {
       return formatPlainText(expression.operand);
   }
 }
+
+/** True if both expressions are the same kind of node and have the same plain text. */
+export function hasSamePlainText(left: Expression, right: Expression): boolean {
+  return left.kind === right.kind && formatPlainText(left) === formatPlainText(right);
+}

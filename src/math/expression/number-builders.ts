@@ -4,7 +4,7 @@ import { buildDegrees, buildFraction, buildNegation, buildPower, buildSum } from
 import type { Expression } from './expression';
 import { formatPlainText } from './format-plain-text';
 import { SYMBOLS } from './symbols';
-import type { AngleUnit } from '../numbers/angle-unit';
+import { type AngleUnit, convertDegrees } from '../numbers/angle-unit';
 import { roundDecimal } from '../numbers/approximation';
 import type { PiPolynomial, PiTerm } from '../numbers/pi-polynomial';
 
@@ -15,6 +15,11 @@ const MIN_POSITIONAL = 1e-6;
 export const MAX_POSITIONAL = 1e7;
 /** An angle in degrees is written as a decimal if its denominator divides this: 22.5°, but 360°/7. */
 const DECIMAL_DEGREES_DENOMINATOR = 10000n;
+
+/** Returns the notation of a `value` derived from inputs in `inputNotations`. A multiple of π is a fraction. */
+export function deriveNotation(value: PiPolynomial, inputNotations: Notation[]): Notation {
+  return inputNotations.includes('decimal') && !value.isPiMultiple() ? 'decimal' : 'fraction';
+}
 
 function buildUnsignedDecimal(magnitude: number): Expression {
   const isPositional = magnitude === 0 || (magnitude >= MIN_POSITIONAL && magnitude < MAX_POSITIONAL);
@@ -126,4 +131,18 @@ export function buildAngle(
   const term = value.getSingleTerm();
   const isShortDecimal = term?.exponent === 0 && DECIMAL_DEGREES_DENOMINATOR % term.coefficient.d === 0n;
   return attachDegreeSign(buildExact(value, isShortDecimal ? 'decimal' : notation));
+}
+
+const standardAngleCache: Record<AngleUnit, Map<number, Expression>> = {
+  radians: new Map(),
+  degrees: new Map(),
+};
+
+/** Builds the angle of `degrees`, a multiple of 30 or 45, in `angleUnit`. */
+export function buildStandardAngle(degrees: number, angleUnit: AngleUnit): Expression {
+  const cachedAngle = standardAngleCache[angleUnit].get(degrees);
+  if (cachedAngle) return cachedAngle;
+  const angle = buildAngle(convertDegrees(degrees, angleUnit), angleUnit);
+  standardAngleCache[angleUnit].set(degrees, angle);
+  return angle;
 }

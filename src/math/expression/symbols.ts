@@ -7,7 +7,6 @@ export const SYMBOLS = {
   pi: { kind: 'constant', name: 'pi' },
   infinity: { kind: 'constant', name: 'infinity' },
   reals: { kind: 'constant', name: 'reals' },
-  integers: { kind: 'constant', name: 'integers' },
   a: { kind: 'variable', name: 'a' },
   b: { kind: 'variable', name: 'b' },
   c: { kind: 'variable', name: 'c' },
@@ -27,5 +26,4 @@ export const CONSTANT_GLYPHS: Record<ConstantName, string> = {
   pi: 'π',
   infinity: '∞',
   reals: 'ℝ',
-  integers: 'ℤ',
 };

@@ -1,7 +1,7 @@
 import { type AngleReduction, computePreciseSide, reduceAngle } from './angle-reduction';
-import { computeRatio, FUNCTION_TABLE } from './function-table';
+import { computeRatio, FUNCTION_TABLE, type FunctionName } from './function-table';
 import { getStandardValue, transformStandardValue } from './standard-values';
-import { getAngleAtX, type TrigFunction } from './trig-function';
+import { createBaseFunction, getAngleAtX, type TrigFunction } from './trig-function';
 import { createIrrationalDisplayNumber, type DisplayNumber } from '../expression/display-number';
 import { approximateSum, computeSumSign } from '../numbers/approximation';
 import type { PiPolynomial } from '../numbers/pi-polynomial';
@@ -58,6 +58,15 @@ export function computeValueAtAngle(trigFunction: TrigFunction, reduction: Angle
     );
   }
   return evaluation.value;
+}
+
+/** Returns `fn` itself at an angle in the unit of `trigFunction`. The angle must not be a pole of `fn`. */
+export function computeBaseValue(
+  trigFunction: TrigFunction,
+  fn: FunctionName,
+  reduction: AngleReduction,
+): DisplayNumber {
+  return computeValueAtAngle(createBaseFunction(fn, trigFunction.angleUnit), reduction);
 }
 
 export function evaluateFunction(trigFunction: TrigFunction, x: PiPolynomial): Evaluation {

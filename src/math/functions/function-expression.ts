@@ -1,6 +1,13 @@
 import type { FunctionName } from './function-table';
 import type { ParameterName, ShiftForm, TrigFunction } from './trig-function';
-import { buildCall, buildEquation, buildHighlight, buildMultiple, buildSum } from '../expression/builders';
+import {
+  buildCall,
+  buildEquation,
+  buildHighlight,
+  buildMultiple,
+  buildProduct,
+  buildShiftedValue,
+} from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { buildAngle, buildExact } from '../expression/number-builders';
 import { SYMBOLS } from '../expression/symbols';
@@ -27,17 +34,25 @@ export function createPrintedFunction(trigFunction: TrigFunction): PrintedFuncti
 
 /** Builds b·x + c or b·(x + c) for the given `x`. */
 export function buildArgument({ b, c, shiftForm }: PrintedFunction, x: Expression): Expression {
-  return shiftForm === 'factored' ? buildMultiple(b, buildSum(x, c)) : buildSum(buildMultiple(b, x), c);
+  return shiftForm === 'factored'
+    ? buildMultiple(b, buildShiftedValue(x, c))
+    : buildShiftedValue(buildMultiple(b, x), c);
 }
 
 /** Builds a·baseValue + d. */
 export function buildOutput({ a, d }: PrintedFunction, baseValue: Expression): Expression {
-  return buildSum(buildMultiple(a, baseValue), d);
+  return buildShiftedValue(buildMultiple(a, baseValue), d);
 }
 
 /** Builds a·fn(angle) + d. */
 export function buildOutputAtAngle(printed: PrintedFunction, angle: Expression): Expression {
   return buildOutput(printed, buildCall(printed.fn, angle));
+}
+
+/** Builds f(x) = a·fn(θ) + d, without d if it is 0. */
+export function buildOutputRule({ fn, d }: TrigFunction): Expression {
+  const scaledCall = buildProduct(SYMBOLS.a, buildCall(fn, SYMBOLS.theta));
+  return buildEquation(F_OF_X, d.isZero() ? scaledCall : buildShiftedValue(scaledCall, SYMBOLS.d));
 }
 
 function highlightParameters({ fn, shiftForm, a, b, c, d }: PrintedFunction): PrintedFunction {

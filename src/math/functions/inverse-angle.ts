@@ -11,7 +11,8 @@ import { createExactPosition, type InverseAngle, type Position } from '../number
 
 const ACUTE_STANDARD_DEGREES = [30, 45, 60];
 
-function getInverseArgument(fn: FunctionName, magnitude: PiPolynomial): PiPolynomial {
+/** Returns the argument of the inverse function that solves fn(α) = `magnitude`. */
+export function getInverseArgument(fn: FunctionName, magnitude: PiPolynomial): PiPolynomial {
   return FUNCTION_TABLE[fn].reciprocalOf ? PiPolynomial.ONE.divide(magnitude) : magnitude;
 }
 

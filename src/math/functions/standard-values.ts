@@ -16,20 +16,20 @@ export interface StandardValue {
   radicand: 1 | 2 | 3;
 }
 
-function createValue(numerator: number, radicand: 1 | 2 | 3, denominator: number): StandardValue {
+function createStandardValue(numerator: number, radicand: 1 | 2 | 3, denominator: number): StandardValue {
   return { coefficient: PiPolynomial.fromRatio(numerator, denominator), radicand };
 }
 
-const ZERO = createValue(0, 1, 1);
-const HALF = createValue(1, 1, 2);
-const ONE = createValue(1, 1, 1);
-const TWO = createValue(2, 1, 1);
-const SQRT2 = createValue(1, 2, 1);
-const SQRT3 = createValue(1, 3, 1);
-const SQRT2_OVER_2 = createValue(1, 2, 2);
-const SQRT3_OVER_2 = createValue(1, 3, 2);
-const SQRT3_OVER_3 = createValue(1, 3, 3);
-const TWO_SQRT3_OVER_3 = createValue(2, 3, 3);
+const ZERO = createStandardValue(0, 1, 1);
+const HALF = createStandardValue(1, 1, 2);
+const ONE = createStandardValue(1, 1, 1);
+const TWO = createStandardValue(2, 1, 1);
+const SQRT2 = createStandardValue(1, 2, 1);
+const SQRT3 = createStandardValue(1, 3, 1);
+const SQRT2_OVER_2 = createStandardValue(1, 2, 2);
+const SQRT3_OVER_2 = createStandardValue(1, 3, 2);
+const SQRT3_OVER_3 = createStandardValue(1, 3, 3);
+const TWO_SQRT3_OVER_3 = createStandardValue(2, 3, 3);
 
 /** The values by reference angle in degrees; null is a pole. */
 const FIRST_QUADRANT_VALUES: Record<FunctionName, Partial<Record<number, StandardValue | null>>> = {

@@ -1,5 +1,7 @@
 import { Decimal } from 'decimal.js';
 
+import type { PiPolynomial } from './pi-polynomial';
+
 export interface Approximation {
   /** Within a relative 10⁻¹⁰ of the true value. */
   value: number;
@@ -64,6 +66,10 @@ export function approximateSum(terms: number[], evaluatePrecisely: PreciseEvalua
   return isDecided
     ? { value, rounded: Number(lowerDigits) }
     : approximatePrecisely(termMagnitude, evaluatePrecisely);
+}
+
+export function approximateExact(value: PiPolynomial): Approximation {
+  return approximateSum([value.toNumber()], (PreciseDecimal) => new PreciseDecimal(value.toDecimalString()));
 }
 
 /** Returns the sign of a sum. The parameters are those of `approximateSum`. */

@@ -2,7 +2,7 @@ import { PiPolynomial } from './pi-polynomial';
 
 const { fromRatio, fromPiRatio, fromNumber, ONE, PI, ZERO } = PiPolynomial;
 
-const PI_TO_30_PLACES = fromRatio(3141592653589793238462643383279n, BigInt(`1${'0'.repeat(30)}`));
+const TRUNCATED_PI = fromRatio(3141592653589793238462643383279n, BigInt(`1${'0'.repeat(30)}`));
 
 test('a sum drops the terms that cancel', () => {
   expect(PI.add(ONE).subtract(PI)).toEqual(ONE);
@@ -28,7 +28,7 @@ test.each([
 });
 
 test('compares values that are equal as doubles', () => {
-  expect(PI_TO_30_PLACES.compare(PI)).toBe(-1);
+  expect(TRUNCATED_PI.compare(PI)).toBe(-1);
 });
 
 test.each([
@@ -36,7 +36,7 @@ test.each([
   ['−7/2', fromRatio(-7, 2), -4],
   ['−3', fromRatio(-3), -3],
   ['−π', fromPiRatio(-1), -4],
-  ['−5·10⁻³¹', PI_TO_30_PLACES.subtract(PI), -1],
+  ['−5·10⁻³¹', TRUNCATED_PI.subtract(PI), -1],
 ])('the floor of %s rounds toward −∞', (_, value, expected) => {
   expect(Number(value.floor())).toBe(expected);
 });

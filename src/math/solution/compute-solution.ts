@@ -1,6 +1,12 @@
 import { analyzeFunction } from './function-analysis';
 import { listKeyPoints } from './key-points';
 import { computePeriodResult, computePointResult } from './main-result';
+import { provePeriodicity } from './proofs/periodicity-proof';
+import { proveSymmetry } from './proofs/symmetry-proof';
+import { computeQuantities } from './quantities';
+import type { Solution, UsedValue } from './solution';
+import type { SolutionContext } from './solution-context';
+import { listSteps } from './steps/list-steps';
 import { buildEquation, buildInteger } from '../expression/builders';
 import { getPrimaryForm } from '../expression/display-number';
 import type { Expression } from '../expression/expression';
@@ -13,12 +19,6 @@ import {
 } from '../functions/function-expression';
 import type { FieldName } from '../input/calculator-inputs';
 import type { ValidatedInputs } from '../input/validate-inputs';
-import { provePeriodicity } from './proofs/periodicity-proof';
-import { proveSymmetry } from './proofs/symmetry-proof';
-import { computeQuantities } from './quantities';
-import type { Solution, UsedValue } from './solution';
-import type { SolutionContext } from './solution-context';
-import { listSteps } from './steps/list-steps';
 
 function listUsedValues(
   { trigFunction, printed }: SolutionContext,
@@ -44,16 +44,17 @@ export function computeSolution(inputs: ValidatedInputs): Solution {
   const analysis = analyzeFunction(trigFunction);
   const quantities = computeQuantities(trigFunction, analysis);
   const result = inputs.mode === 'x' ? computePointResult(inputs) : computePeriodResult(inputs, analysis);
+  const keyPoints = listKeyPoints(trigFunction);
   const printed = createPrintedFunction(trigFunction);
   const argument = buildArgument(printed, SYMBOLS.x);
-  const context: SolutionContext = { trigFunction, printed, argument, analysis, quantities };
+  const context: SolutionContext = { trigFunction, printed, argument, analysis, quantities, keyPoints };
   return {
     trigFunction,
     equation: buildEquation(F_OF_X, buildOutputAtAngle(printed, argument)),
     usedValues: listUsedValues(context, result, inputs.usedDefaults),
     result,
     quantities,
-    keyPoints: listKeyPoints(trigFunction),
+    keyPoints,
     steps: listSteps(context, result),
     proofs: [proveSymmetry(context), provePeriodicity(context)],
   };

@@ -1,8 +1,8 @@
+import { createDisplayY } from './display-coordinates';
 import { createDisplayPosition } from './display-family';
 import { analyzeFunction, type FunctionAnalysis } from './function-analysis';
 import { listFamilyMembers, type SolvedFamily } from './periodic-family';
 import type { DisplayPoint, Interval, NotablePoint, NotablePointKind } from './solution';
-import { createDisplayNumber } from '../expression/display-number';
 import type { TrigFunction } from '../functions/trig-function';
 import { PiPolynomial } from '../numbers/pi-polynomial';
 import { comparePositions } from '../numbers/position';
@@ -38,8 +38,12 @@ export function listNotablePoints(trigFunction: TrigFunction, interval: Interval
 }
 
 export function createDisplayPoint(
-  { angleUnit }: TrigFunction,
+  trigFunction: TrigFunction,
   { kind, position, y }: NotablePoint,
 ): DisplayPoint {
-  return { kind, x: createDisplayPosition(position, angleUnit), y: y && createDisplayNumber(y) };
+  return {
+    kind,
+    x: createDisplayPosition(position, trigFunction.angleUnit),
+    y: y && createDisplayY(trigFunction, y),
+  };
 }

@@ -23,6 +23,14 @@ test.each([
   expect(getQuantities(fields).amplitude).toMatchObject({ kind, value: { value } });
 });
 
+test.each([
+  ['−2.5', '2.5'],
+  ['−5/2', '5/2'],
+  ['0.5π', 'π/2'],
+])('the amplitude for a = %s is written %s', (aText, expected) => {
+  expect(formatPlainText(getQuantities({ aText }).amplitude.value.exact)).toBe(expected);
+});
+
 test('the midline is y = d', () => {
   expect(getQuantities(SHIFTED_SINE).shifts.midline.value).toBe(5);
 });
@@ -43,6 +51,7 @@ test('a function without c and d has no shifts', () => {
 test.each([
   [{ aText: '−2' }, '[−2, 2]'],
   [SHIFTED_SINE, '[2, 8]'],
+  [{ aText: '1.5', dText: '0.3' }, '[−1.2, 1.8]'],
   [{ fn: 'tan', dText: '1' }, 'ℝ'],
   [{ fn: 'sec', aText: '−2', dText: '1' }, '(−∞, −1] ∪ [3, ∞)'],
 ])('the range of %j is %s', (fields, expected) => {

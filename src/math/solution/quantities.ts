@@ -1,3 +1,4 @@
+import { createDisplayX, createDisplayY } from './display-coordinates';
 import { createDisplayFamily } from './display-family';
 import { createDisplaySet } from './display-set';
 import type { SolvedExtremum } from './extrema';
@@ -21,12 +22,13 @@ const SHIFT_DIRECTIONS: Record<Sign, Shifts['phaseShift']['direction']> = {
 };
 
 function createExtremum(
-  { fn, angleUnit }: TrigFunction,
+  trigFunction: TrigFunction,
   { value, family }: SolvedExtremum,
   period: DisplayNumber,
 ): Extremum {
+  const { fn, angleUnit } = trigFunction;
   return {
-    value: createDisplayNumber(value),
+    value: createDisplayY(trigFunction, value),
     isLocal: FUNCTION_TABLE[fn].range === 'split',
     family: createDisplayFamily(family.normalized, angleUnit, period),
   };
@@ -48,9 +50,9 @@ function createRange(maximum: Extremum | null, minimum: Extremum | null): Displa
 function createShifts(trigFunction: TrigFunction): Shifts {
   const phaseShift = getPhaseShift(trigFunction);
   return {
-    midline: createDisplayNumber(trigFunction.d),
+    midline: createDisplayY(trigFunction, trigFunction.d),
     phaseShift: {
-      distance: createDisplayNumber(phaseShift.abs(), trigFunction.angleUnit),
+      distance: createDisplayX(trigFunction, phaseShift.abs()),
       direction: SHIFT_DIRECTIONS[phaseShift.getSign()],
     },
   };
@@ -77,7 +79,7 @@ export function computeQuantities(trigFunction: TrigFunction, analysis: Function
     period,
     amplitude: {
       kind: FUNCTION_TABLE[fn].range === 'bounded' ? 'amplitude' : 'stretchFactor',
-      value: createDisplayNumber(a.abs()),
+      value: createDisplayY(trigFunction, a.abs()),
     },
     shifts: hasShift(trigFunction) ? createShifts(trigFunction) : null,
     maximum,

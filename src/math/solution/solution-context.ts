@@ -1,5 +1,5 @@
 import type { FunctionAnalysis } from './function-analysis';
-import type { Quantities } from './solution';
+import type { KeyPoint, Quantities } from './solution';
 import type { Expression } from '../expression/expression';
 import type { PrintedFunction } from '../functions/function-expression';
 import type { TrigFunction } from '../functions/trig-function';
@@ -12,4 +12,5 @@ export interface SolutionContext {
   argument: Expression;
   analysis: FunctionAnalysis;
   quantities: Quantities;
+  keyPoints: KeyPoint[];
 }

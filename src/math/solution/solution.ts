@@ -1,3 +1,5 @@
+import type { Proof } from './proofs/proof';
+import type { Step } from './steps/step';
 import type { DisplayNumber } from '../expression/display-number';
 import type { Expression } from '../expression/expression';
 import type { Notation } from '../expression/number-builders';
@@ -6,8 +8,6 @@ import type { TrigFunction } from '../functions/trig-function';
 import type { FieldName } from '../input/calculator-inputs';
 import type { PiPolynomial } from '../numbers/pi-polynomial';
 import type { Position } from '../numbers/position';
-import type { Proof } from './proofs/proof';
-import type { Step } from './steps/step';
 
 /** The half-open interval [start, end). */
 export interface Interval {
@@ -85,6 +85,8 @@ export interface DisplayPoint {
 }
 
 export interface KeyPoint {
+  /** The angle θ at `x`. */
+  angleDegrees: number;
   x: DisplayNumber;
   /** Null at a pole. */
   y: DisplayNumber | null;

@@ -7,4 +7,6 @@ export interface TextValues {
   fn?: FunctionName;
   quadrant?: Quadrant;
   formula?: Expression;
+  /** The x coordinates of the key points that are poles. */
+  poles?: Expression;
 }

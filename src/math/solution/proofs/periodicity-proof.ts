@@ -1,3 +1,4 @@
+import type { Proof, ProofLine } from './proof';
 import { buildCall, buildHighlight, buildSum } from '../../expression/builders';
 import { getPrimaryForm } from '../../expression/display-number';
 import { buildAngle } from '../../expression/number-builders';
@@ -6,7 +7,6 @@ import { buildArgument, buildOutputAtAngle, F_OF_X } from '../../functions/funct
 import { getBasePeriod } from '../../functions/trig-function';
 import { PiPolynomial } from '../../numbers/pi-polynomial';
 import type { SolutionContext } from '../solution-context';
-import type { Proof, ProofLine } from './proof';
 
 /** Proves f(x + T) = f(x). */
 export function provePeriodicity({ trigFunction, printed, argument, quantities }: SolutionContext): Proof {
@@ -35,7 +35,7 @@ export function provePeriodicity({ trigFunction, printed, argument, quantities }
       reasonId: 'basePeriod',
       textValues: { fn, formula: buildAngle(basePeriod, angleUnit) },
     },
-    { expression: buildHighlight(F_OF_X), reasonId: 'proved' },
+    { expression: buildHighlight(F_OF_X), reasonId: 'definition' },
   );
   return { claimId: 'periodic', textValues: { formula: period }, left: buildCall('f', shiftedX), lines };
 }

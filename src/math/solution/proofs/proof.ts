@@ -5,6 +5,7 @@ export type ProofClaimId = 'even' | 'odd' | 'axisSymmetric' | 'pointSymmetric' |
 
 export type ProofReasonId =
   | 'substitute'
+  | 'substituteReflection'
   | 'multiplyOut'
   | 'reorder'
   | 'simplify'
@@ -14,7 +15,7 @@ export type ProofReasonId =
   | 'oddFunction'
   | 'regroup'
   | 'basePeriod'
-  | 'proved';
+  | 'definition';
 
 export interface ProofLine {
   /** Equal to the previous line, or to `Proof.left` in the first line. */
@@ -23,10 +24,17 @@ export interface ProofLine {
   textValues?: TextValues;
 }
 
+/** Why f is neither even nor odd: its angle at x = 0, or the vertical shift of an odd function. */
+export interface ParityExclusion {
+  causeId: 'phaseAngle' | 'verticalShift';
+  textValues: TextValues;
+}
+
 /** The chain left = lines[0] = lines[1] = … */
 export interface Proof {
   claimId: ProofClaimId;
   textValues?: TextValues;
+  parityExclusion?: ParityExclusion;
   left: Expression;
   lines: ProofLine[];
 }

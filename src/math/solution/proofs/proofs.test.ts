@@ -12,11 +12,18 @@ function formatProof({ claimId, textValues, left, lines }) {
 test.each([
   [
     { fn: 'cos', aText: '2', bText: '1/2' },
-    ['even', 'f(−x)', 'substitute: 2·cos(1/2·(−x))', 'evenFunction: 2·cos(1/2·x)', 'proved: f(x)'],
+    [
+      'even',
+      'f(−x)',
+      'substitute: 2·cos(1/2·(−x))',
+      'factorOutMinus: 2·cos(−1/2·x)',
+      'evenFunction: 2·cos(1/2·x)',
+      'definition: f(x)',
+    ],
   ],
   [
     { fn: 'tan', aText: '−3' },
-    ['odd', 'f(−x)', 'substitute: −3·tan(−x)', 'oddFunction: 3·tan(x)', 'proved: −f(x)'],
+    ['odd', 'f(−x)', 'substitute: −3·tan(−x)', 'oddFunction: 3·tan(x)', 'definition: −f(x)'],
   ],
   [
     { cText: 'π/2' },
@@ -27,7 +34,7 @@ test.each([
       'shiftIdentity: cos(−x)',
       'evenFunction: cos(x)',
       'shiftIdentity: sin(x + π/2)',
-      'proved: f(x)',
+      'definition: f(x)',
     ],
   ],
   [
@@ -35,11 +42,11 @@ test.each([
     [
       'axisSymmetric x = 1',
       'f(2 − x)',
-      'substitute: cos(2 − x − 1)',
+      'substituteReflection: cos(2 − x − 1)',
       'simplify: cos(−x + 1)',
       'factorOutMinus: cos(−(x − 1))',
       'evenFunction: cos(x − 1)',
-      'proved: f(x)',
+      'definition: f(x)',
     ],
   ],
   [
@@ -47,10 +54,10 @@ test.each([
     [
       'pointSymmetric (0, 3)',
       'f(−x)',
-      'substitute: sin(−x) + 3',
+      'substituteReflection: sin(−x) + 3',
       'oddFunction: −sin(x) + 3',
       'regroup: 6 − (sin(x) + 3)',
-      'proved: 6 − f(x)',
+      'definition: 6 − f(x)',
     ],
   ],
 ])('proves the symmetry of %j', (fields, expected) => {
@@ -60,7 +67,7 @@ test.each([
 });
 
 test.each([
-  [{}, ['periodic 2π', 'f(x + 2π)', 'substitute: sin(x + 2π)', 'basePeriod: sin(x)', 'proved: f(x)']],
+  [{}, ['periodic 2π', 'f(x + 2π)', 'substitute: sin(x + 2π)', 'basePeriod: sin(x)', 'definition: f(x)']],
   [
     { fn: 'cot', bText: '−3', angleUnit: 'degrees' },
     [
@@ -69,11 +76,22 @@ test.each([
       'substitute: cot(−3·(x + 60°))',
       'multiplyOut: cot(−3·x − 180°)',
       'basePeriod: cot(−3·x)',
-      'proved: f(x)',
+      'definition: f(x)',
     ],
   ],
 ])('proves the periodicity of %j', (fields, expected) => {
   const [, periodicityProof] = solveInputs(fields).proofs;
 
   expect(formatProof(periodicityProof)).toEqual(expected);
+});
+
+test.each([
+  [{ fn: 'cos', cText: '−1' }, 'phaseAngle'],
+  [{ cText: '1', dText: '3' }, 'phaseAngle'],
+  [{ dText: '3' }, 'verticalShift'],
+  [{ fn: 'cos', cText: 'π/2', dText: '3' }, 'verticalShift'],
+])('%j is neither even nor odd because of its %s', (fields, causeId) => {
+  const [symmetryProof] = solveInputs(fields).proofs;
+
+  expect(symmetryProof.parityExclusion.causeId).toBe(causeId);
 });

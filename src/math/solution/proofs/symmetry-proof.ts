@@ -1,3 +1,4 @@
+import type { ParityExclusion, Proof, ProofLine } from './proof';
 import {
   buildCall,
   buildEquation,
@@ -7,7 +8,9 @@ import {
   buildSum,
   buildTuple,
 } from '../../expression/builders';
+import { getPrimaryForm } from '../../expression/display-number';
 import type { Expression } from '../../expression/expression';
+import { hasSamePlainText } from '../../expression/format-plain-text';
 import { buildAngle, buildExact } from '../../expression/number-builders';
 import { removeLeadingMinus } from '../../expression/parentheses';
 import { SYMBOLS } from '../../expression/symbols';
@@ -20,9 +23,9 @@ import {
 import { FUNCTION_TABLE } from '../../functions/function-table';
 import { getPhaseAngle, getPhaseShift } from '../../functions/trig-function';
 import { PiPolynomial } from '../../numbers/pi-polynomial';
+import { createDisplayX } from '../display-coordinates';
 import { findShiftIdentity, type ShiftIdentity } from '../parity';
 import type { SolutionContext } from '../solution-context';
-import type { Proof, ProofLine } from './proof';
 
 const NEGATIVE_X = buildNegation(SYMBOLS.x);
 
@@ -41,26 +44,25 @@ function buildOppositeArgument(printed: PrintedFunction): Expression {
   return buildArgument({ ...printed, b: invertSign(printed.b), c }, SYMBOLS.x);
 }
 
-function createSubstitutionLine(printed: PrintedFunction, x: Expression): ProofLine {
-  return {
-    expression: buildOutputAtAngle(printed, buildArgument(printed, x)),
-    reasonId: 'substitute',
-    textValues: { formula: x },
-  };
-}
-
-/** Creates the line that follows a·fn(−angle) + d. */
-function createParityLine(printed: PrintedFunction, angle: Expression): ProofLine {
+/** Lists the lines that follow a·fn(oppositeAngle) + d, where `oppositeAngle` equals −`angle`. */
+function listParityLines(
+  printed: PrintedFunction,
+  oppositeAngle: Expression,
+  angle: Expression,
+): ProofLine[] {
   const isEven = FUNCTION_TABLE[printed.fn].parity === 'even';
-  return {
+  const negatedAngle = buildNegation(angle);
+  const parityLine: ProofLine = {
     expression: buildOutputAtAngle(isEven ? printed : negateFactor(printed), angle),
     reasonId: isEven ? 'evenFunction' : 'oddFunction',
     textValues: { fn: printed.fn },
   };
+  if (hasSamePlainText(oppositeAngle, negatedAngle)) return [parityLine];
+  return [{ expression: buildOutputAtAngle(printed, negatedAngle), reasonId: 'factorOutMinus' }, parityLine];
 }
 
 function createConclusionLine(expression: Expression): ProofLine {
-  return { expression: buildHighlight(expression), reasonId: 'proved' };
+  return { expression: buildHighlight(expression), reasonId: 'definition' };
 }
 
 /** Lists the lines that remove the phase angle by `identity`, apply the parity and restore the phase angle. */
@@ -82,7 +84,7 @@ function listShiftedParityLines(context: SolutionContext, identity: ShiftIdentit
       reasonId: 'shiftIdentity',
       textValues: { formula },
     },
-    createParityLine(unshifted, buildMultiple(printed.b, SYMBOLS.x)),
+    ...listParityLines(unshifted, negativeAngle, buildMultiple(printed.b, SYMBOLS.x)),
     {
       expression: buildOutputAtAngle(restored, argument),
       reasonId: 'shiftIdentity',
@@ -98,41 +100,55 @@ function listShiftedParityLines(context: SolutionContext, identity: ShiftIdentit
 function proveParity(context: SolutionContext, parity: 'even' | 'odd'): Proof {
   const { trigFunction, printed, argument } = context;
   const identity = trigFunction.c.isZero() ? null : findShiftIdentity(trigFunction);
+  const oppositeArgument = buildArgument(printed, NEGATIVE_X);
+  const parityLines = identity
+    ? listShiftedParityLines(context, identity)
+    : listParityLines(printed, oppositeArgument, argument);
   return {
     claimId: parity,
     left: buildCall('f', NEGATIVE_X),
     lines: [
-      createSubstitutionLine(printed, NEGATIVE_X),
-      ...(identity ? listShiftedParityLines(context, identity) : [createParityLine(printed, argument)]),
+      {
+        expression: buildOutputAtAngle(printed, oppositeArgument),
+        reasonId: 'substitute',
+        textValues: { formula: NEGATIVE_X },
+      },
+      ...parityLines,
       createConclusionLine(parity === 'even' ? F_OF_X : buildNegation(F_OF_X)),
     ],
   };
 }
 
-/** With h the phase shift, proves f(2h − x) = f(x) for an even fn and f(2h − x) = 2d − f(x) for an odd fn. */
-function proveShiftedSymmetry({ trigFunction, printed, argument }: SolutionContext): Proof {
-  const { fn, d, angleUnit, notations } = trigFunction;
-  const phaseShift = getPhaseShift(trigFunction);
-  const centerX = buildAngle(phaseShift, angleUnit, notations.c);
-  const reflectedX = buildSum(buildAngle(phaseShift.scale(2), angleUnit, notations.c), NEGATIVE_X);
-  const left = buildCall('f', reflectedX);
+function createParityExclusion({ trigFunction, printed }: SolutionContext): ParityExclusion {
+  if (findShiftIdentity(trigFunction))
+    return { causeId: 'verticalShift', textValues: { formula: printed.d } };
+  const phaseAngle = getPrimaryForm(createDisplayX(trigFunction, getPhaseAngle(trigFunction)));
+  return { causeId: 'phaseAngle', textValues: { fn: trigFunction.fn, formula: phaseAngle } };
+}
 
-  const lines = [createSubstitutionLine(printed, reflectedX)];
+/** With h the phase shift, proves f(2h − x) = f(x) for an even fn and f(2h − x) = 2d − f(x) for an odd fn. */
+function proveShiftedSymmetry(context: SolutionContext): Proof {
+  const { trigFunction, printed, argument } = context;
+  const { fn, d, notations } = trigFunction;
+  const phaseShift = getPhaseShift(trigFunction);
+  const centerX = getPrimaryForm(createDisplayX(trigFunction, phaseShift));
+  const reflectedX = buildSum(getPrimaryForm(createDisplayX(trigFunction, phaseShift.scale(2))), NEGATIVE_X);
+  const reflectedArgument = buildArgument(printed, reflectedX);
+  const oppositeArgument = phaseShift.isZero() ? reflectedArgument : buildOppositeArgument(printed);
+  const left = buildCall('f', reflectedX);
+  const parityExclusion = createParityExclusion(context);
+
+  const lines: ProofLine[] = [
+    { expression: buildOutputAtAngle(printed, reflectedArgument), reasonId: 'substituteReflection' },
+  ];
   if (!phaseShift.isZero()) {
-    lines.push(
-      { expression: buildOutputAtAngle(printed, buildOppositeArgument(printed)), reasonId: 'simplify' },
-      { expression: buildOutputAtAngle(printed, buildNegation(argument)), reasonId: 'factorOutMinus' },
-    );
+    lines.push({ expression: buildOutputAtAngle(printed, oppositeArgument), reasonId: 'simplify' });
   }
-  lines.push(createParityLine(printed, argument));
+  lines.push(...listParityLines(printed, oppositeArgument, argument));
   if (FUNCTION_TABLE[fn].parity === 'even') {
     lines.push(createConclusionLine(F_OF_X));
-    return {
-      claimId: 'axisSymmetric',
-      textValues: { formula: buildEquation(SYMBOLS.x, centerX) },
-      left,
-      lines,
-    };
+    const axis = buildEquation(SYMBOLS.x, centerX);
+    return { claimId: 'axisSymmetric', textValues: { formula: axis }, parityExclusion, left, lines };
   }
 
   const doubledShift = buildExact(d.scale(2), notations.d);
@@ -141,7 +157,8 @@ function proveShiftedSymmetry({ trigFunction, printed, argument }: SolutionConte
     lines.push({ expression: difference, reasonId: 'regroup' });
   }
   lines.push(createConclusionLine(buildSum(doubledShift, buildNegation(F_OF_X))));
-  return { claimId: 'pointSymmetric', textValues: { formula: buildTuple(centerX, printed.d) }, left, lines };
+  const center = buildTuple(centerX, printed.d);
+  return { claimId: 'pointSymmetric', textValues: { formula: center }, parityExclusion, left, lines };
 }
 
 export function proveSymmetry(context: SolutionContext): Proof {

@@ -1,3 +1,6 @@
+import { buildExactDerivation, buildValueDerivation } from './derivation';
+import type { PointContext, PrintedAngle } from './point-context';
+import type { Step } from './step';
 import {
   buildAbsolute,
   buildCall,
@@ -5,22 +8,21 @@ import {
   buildInteger,
   buildMultiple,
   buildNegation,
+  buildShiftedValue,
   buildSum,
 } from '../../expression/builders';
 import { createDisplayNumber, getPrimaryForm } from '../../expression/display-number';
 import type { Expression } from '../../expression/expression';
-import { buildAngle } from '../../expression/number-builders';
+import { hasSamePlainText } from '../../expression/format-plain-text';
+import { buildAngle, buildStandardAngle } from '../../expression/number-builders';
 import { SYMBOLS } from '../../expression/symbols';
 import type { Quadrant } from '../../functions/angle-reduction';
 import { buildArgument } from '../../functions/function-expression';
 import type { FunctionName } from '../../functions/function-table';
 import { getQuadrantSign, QUADRANT_TABLE } from '../../functions/quadrants';
-import { convertDegrees, FULL_TURN } from '../../numbers/angle-unit';
+import { FULL_TURN } from '../../numbers/angle-unit';
 import { PiPolynomial } from '../../numbers/pi-polynomial';
 import { buildSpacingTerm } from '../display-family';
-import { buildExactDerivation, buildValueDerivation, isPrintedAlike } from './derivation';
-import type { PointContext, PrintedAngle } from './point-context';
-import type { Step } from './step';
 
 function buildAngleDerivation(
   { trigFunction }: PointContext,
@@ -40,7 +42,7 @@ export function createAngleStep(context: PointContext): Step | null {
   const { trigFunction, printed, result, angle } = context;
   const { b, c } = trigFunction;
   const substitution = buildArgument(printed, getPrimaryForm(result.displayX));
-  if (c.isZero() && b.equals(PiPolynomial.ONE) && isPrintedAlike(substitution, angle.exact)) return null;
+  if (c.isZero() && b.equals(PiPolynomial.ONE) && hasSamePlainText(substitution, angle.exact)) return null;
   const letters = { ...printed, b: SYMBOLS.b, c: c.isZero() ? SYMBOLS.zero : SYMBOLS.c };
   return {
     ruleId: 'findAngle',
@@ -68,42 +70,39 @@ export function createFullTurnStep(context: PointContext, fn: FunctionName): Ste
   };
 }
 
-/** Builds the distance from the reduced angle to the nearest horizontal axis, such as π − 5π/6. */
+/** Builds the distance from `angle`, which denotes the reduced angle, to the x-axis, such as π − 5π/6. */
 function buildAxisDistance(
-  { trigFunction, reduction, reducedAngle }: PointContext,
+  { trigFunction, reduction }: PointContext,
   quadrant: Quadrant,
+  angle: Expression,
 ): Expression {
   const { angleUnit } = trigFunction;
   const { axisDegrees, direction } = QUADRANT_TABLE[quadrant];
   const nearestAxisDegrees = reduction.reducedRadians < 0 ? axisDegrees - 360 : axisDegrees;
   if (direction < 0 && nearestAxisDegrees > 0) {
-    return buildSum(
-      buildAngle(convertDegrees(nearestAxisDegrees, angleUnit), angleUnit),
-      buildNegation(reducedAngle.exact),
-    );
+    return buildSum(buildStandardAngle(nearestAxisDegrees, angleUnit), buildNegation(angle));
   }
-  const axisOffset = buildSum(
-    reducedAngle.exact,
-    buildAngle(convertDegrees(-nearestAxisDegrees, angleUnit), angleUnit),
-  );
+  const axisOffset = buildShiftedValue(angle, buildStandardAngle(-nearestAxisDegrees, angleUnit));
   return direction < 0 ? buildAbsolute(axisOffset) : axisOffset;
 }
 
 export function createReferenceAngleStep(context: PointContext): Step | null {
-  const { trigFunction, reduction, reducedAngle, referenceAngle } = context;
+  const { trigFunction, reduction, angle, reducedAngle, referenceAngle } = context;
   const { fn } = trigFunction;
   const { quadrant } = reduction;
   if (quadrant === null || referenceAngle === reducedAngle) return null;
   const isPositive = getQuadrantSign(fn, quadrant) > 0;
   const referenceCall = buildCall(fn, referenceAngle.label);
   const signedCall = isPositive ? referenceCall : buildNegation(referenceCall);
+  const angleSymbol = reducedAngle === angle ? SYMBOLS.theta : SYMBOLS.phi;
+  const substitution = buildAxisDistance(context, quadrant, reducedAngle.exact);
   return {
     ruleId: isPositive ? 'useReferenceAnglePositive' : 'useReferenceAngleNegative',
-    rule: null,
+    rule: buildEquation(SYMBOLS.alpha, buildAxisDistance(context, quadrant, angleSymbol)),
     lines: [
-      buildAngleDerivation(context, SYMBOLS.alpha, buildAxisDistance(context, quadrant), referenceAngle),
+      buildAngleDerivation(context, SYMBOLS.alpha, substitution, referenceAngle),
       buildExactDerivation(buildCall(fn, reducedAngle.label), null, signedCall),
     ],
-    textValues: { fn, quadrant },
+    textValues: { fn, quadrant, formula: angleSymbol },
   };
 }

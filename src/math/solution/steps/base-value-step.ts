@@ -1,8 +1,13 @@
-import { buildExactDerivation, buildIntermediateDerivation, buildValueDerivation } from './derivation';
+import {
+  buildDerivation,
+  buildExactDerivation,
+  buildIntermediateDerivation,
+  buildValueDerivation,
+} from './derivation';
 import type { PointContext } from './point-context';
+import { buildQuotient, buildQuotientRule } from './quotient-identity';
 import type { Step } from './step';
 import {
-  buildAbsolute,
   buildCall,
   buildDegrees,
   buildEquation,
@@ -10,77 +15,16 @@ import {
   buildHighlight,
   buildInteger,
   buildNegation,
-  buildPower,
-  buildRelation,
-  buildRelationChain,
   buildTuple,
 } from '../../expression/builders';
-import { type DisplayNumber, getPrimaryForm } from '../../expression/display-number';
+import { buildMagnitude, type DisplayNumber, getPrimaryForm } from '../../expression/display-number';
 import type { Expression } from '../../expression/expression';
-import { removeLeadingMinus } from '../../expression/parentheses';
+import { hasSamePlainText } from '../../expression/format-plain-text';
 import { SYMBOLS } from '../../expression/symbols';
-import { type AngleReduction, reduceAngle } from '../../functions/angle-reduction';
-import { computeValueAtAngle, POLE_TOLERANCE_EXPONENT } from '../../functions/evaluate-function';
-import {
-  FUNCTION_TABLE,
-  type FunctionName,
-  getDenominatorFunction,
-  type TriangleSide,
-} from '../../functions/function-table';
+import { computeBaseValue } from '../../functions/evaluate-function';
+import { FUNCTION_TABLE } from '../../functions/function-table';
 import { getReferenceDegrees, getStandardValue } from '../../functions/standard-values';
-import { createBaseFunction, type TrigFunction } from '../../functions/trig-function';
 import { PiPolynomial } from '../../numbers/pi-polynomial';
-
-function computeBaseValue(
-  { angleUnit }: TrigFunction,
-  fn: FunctionName,
-  reduction: AngleReduction,
-): DisplayNumber {
-  return computeValueAtAngle(createBaseFunction(fn, angleUnit), reduction);
-}
-
-/** Builds fn as a quotient of sine, cosine and 1, or returns null for sin and cos themselves. */
-function buildQuotient(
-  fn: FunctionName,
-  buildCoordinate: (name: 'sin' | 'cos') => Expression,
-): Expression | null {
-  const { numerator, denominator } = FUNCTION_TABLE[fn];
-  if (denominator === 'radius') return null;
-  const sides: Record<TriangleSide, Expression> = {
-    sine: buildCoordinate('sin'),
-    cosine: buildCoordinate('cos'),
-    radius: SYMBOLS.one,
-  };
-  return { kind: 'fraction', numerator: sides[numerator], denominator: sides[denominator] };
-}
-
-function buildQuotientRule(fn: FunctionName): Expression | null {
-  const quotient = buildQuotient(fn, (name) => buildCall(name, SYMBOLS.theta));
-  return quotient && buildEquation(buildCall(fn, SYMBOLS.theta), quotient);
-}
-
-export function createPoleStep(
-  { trigFunction, reduction, reducedAngle }: PointContext,
-  isExact: boolean,
-): Step {
-  const denominatorFn = getDenominatorFunction(trigFunction.fn);
-  const denominator = buildCall(denominatorFn, reducedAngle.label);
-  const rule = buildQuotientRule(trigFunction.fn);
-  if (isExact) {
-    const lines = [buildExactDerivation(denominator, null, SYMBOLS.zero)];
-    return { ruleId: 'detectPole', rule, lines, textValues: { fn: denominatorFn } };
-  }
-  const magnitude = computeBaseValue(
-    trigFunction,
-    denominatorFn,
-    reduceAngle(reduction.referenceAngle, trigFunction.angleUnit),
-  );
-  const bound = buildRelationChain(buildAbsolute(denominator), [
-    { operator: '≈', operand: buildHighlight(magnitude.decimal) },
-    { operator: '≤', operand: buildPower(buildInteger(10), POLE_TOLERANCE_EXPONENT) },
-  ]);
-  return { ruleId: 'detectNearPole', rule, lines: [bound] };
-}
 
 function createAxisValueStep(
   { trigFunction, reduction, reducedAngle }: PointContext,
@@ -103,9 +47,12 @@ function createAxisValueStep(
   };
 }
 
-function buildMagnitude(value: DisplayNumber): Expression {
-  const expression = getPrimaryForm(value);
-  return removeLeadingMinus(expression) ?? expression;
+/** Lists the forms of 1/`value` that precede its simplest form: 1/(√3/2), then 2/√3. */
+function listReciprocalForms(value: Expression): Expression[] {
+  if (hasSamePlainText(value, SYMBOLS.one)) return [];
+  const reciprocal = buildFraction(SYMBOLS.one, value);
+  if (value.kind !== 'fraction' || value.numerator.kind !== 'radical') return [reciprocal];
+  return [reciprocal, buildFraction(value.denominator, value.numerator)];
 }
 
 /** Derives fn at the reference angle, which is |baseValue|. */
@@ -119,10 +66,11 @@ function createReferenceValueStep(
   const call = buildCall(fn, referenceAngle.label);
   const value = buildMagnitude(baseValue);
   if (standardDegrees === null) {
+    const quotient = reciprocalOf && buildQuotient(fn, (name) => buildCall(name, referenceAngle.label));
     return {
       ruleId: 'approximateValue',
       rule: reciprocalOf && buildQuotientRule(fn),
-      lines: [buildRelation(call, '≈', buildHighlight(value))],
+      lines: [buildDerivation(call, quotient, [{ operator: '≈', operand: value }])],
     };
   }
   if (reciprocalOf) {
@@ -135,7 +83,7 @@ function createReferenceValueStep(
       ),
       lines: [
         buildEquation(buildCall(reciprocalOf, referenceAngle.label), reciprocal),
-        buildExactDerivation(call, buildFraction(SYMBOLS.one, reciprocal), value),
+        buildEquation(call, ...listReciprocalForms(reciprocal), buildHighlight(value)),
       ],
       textValues: { fn: reciprocalOf },
       noteIds: getStandardValue(fn, standardDegrees)?.radicand === 1 ? [] : ['rationalDenominator'],

@@ -1,14 +1,10 @@
 import { buildEquation, buildHighlight, buildRelation, buildRelationChain } from '../../expression/builders';
 import { type DisplayNumber, listValueLinks } from '../../expression/display-number';
-import type { Expression, RelationLink } from '../../expression/expression';
-import { formatPlainText } from '../../expression/format-plain-text';
-
-export function isPrintedAlike(left: Expression, right: Expression): boolean {
-  return left.kind === right.kind && formatPlainText(left) === formatPlainText(right);
-}
+import type { Expression, RelationLink, RelationOperator } from '../../expression/expression';
+import { hasSamePlainText } from '../../expression/format-plain-text';
 
 /** Highlights the operand of the first link, which is the result; later links restate it. */
-export function highlightFirstLink(links: RelationLink[]): RelationLink[] {
+function highlightFirstLink(links: RelationLink[]): RelationLink[] {
   return links.map((link, index) =>
     index === 0 ? { operator: link.operator, operand: buildHighlight(link.operand) } : link,
   );
@@ -19,11 +15,15 @@ export function buildDerivation(
   left: Expression,
   substitution: Expression | null,
   resultLinks: RelationLink[],
+  substitutionOperator: RelationOperator = '=',
 ): Expression {
   const links = highlightFirstLink(resultLinks);
   if (!substitution) return buildRelationChain(left, links);
-  const isRepeated = resultLinks.some((link) => isPrintedAlike(link.operand, substitution));
-  return buildRelationChain(left, isRepeated ? links : [{ operator: '=', operand: substitution }, ...links]);
+  const isRepeated = resultLinks.some((link) => hasSamePlainText(link.operand, substitution));
+  return buildRelationChain(
+    left,
+    isRepeated ? links : [{ operator: substitutionOperator, operand: substitution }, ...links],
+  );
 }
 
 /** Builds `left = substitution = exact ≈ decimal`. */
@@ -42,7 +42,7 @@ export function buildExactDerivation(
   result: Expression,
 ): Expression {
   const highlightedResult = buildHighlight(result);
-  if (!substitution || isPrintedAlike(substitution, result))
+  if (!substitution || hasSamePlainText(substitution, result))
     return buildRelation(left, '=', highlightedResult);
   return buildEquation(left, substitution, highlightedResult);
 }

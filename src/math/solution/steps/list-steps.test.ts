@@ -1,4 +1,4 @@
-import { solveInputs } from '../../../../test/reference/solve';
+import { findStep, solveInputs } from '../../../../test/reference/solve';
 import { formatPlainText } from '../../expression/format-plain-text';
 
 function formatSteps(fields) {
@@ -27,7 +27,15 @@ test('derives the value and every quantity in x mode', () => {
     ['findZeros', 'cos(1/2·x) = 0', '1/2·x = π/2 + kπ', 'x = π + 2kπ'],
     ['findMaxima', 'cos(1/2·x) = 1', '1/2·x = 2kπ', 'x = 4kπ', 'f(x) = 2·1 = 2'],
     ['findMinima', 'cos(1/2·x) = −1', '1/2·x = π + 2kπ', 'x = 2π + 4kπ', 'f(x) = 2·(−1) = −2'],
-    ['findKeyPoints', 'T/4 = 4π/4 = π'],
+    [
+      'findKeyPoints',
+      'T/4 = 4π/4 = π',
+      'f(0) = 2·cos(0) = 2',
+      'f(π) = 2·cos(π/2) = 0',
+      'f(2π) = 2·cos(π) = −2',
+      'f(3π) = 2·cos(3π/2) = 0',
+      'f(4π) = 2·cos(2π) = 2',
+    ],
   ]);
 });
 
@@ -40,9 +48,16 @@ test('derives the interval and the values of k in step mode', () => {
     ['findZeros', 'tan(−2·x) = 0', '−2·x = k·180°', 'x = −k·90°', 'x = k·90°'],
     ['findPoles', 'x = 45° + k·90°'],
     ['findInterval', '[3·90°, 4·90°) = [270°, 360°)'],
-    ['selectZeros', '270° ≤ k·90° < 360°', 'k = 3', 'x = 270°'],
-    ['selectPoles', '270° ≤ 45° + k·90° < 360°', 'k = 3', 'x = 315°'],
-    ['findKeyPoints', 'T/4 = 90°/4 = 22.5°'],
+    ['selectZeros', '270° ≤ k·90° < 360°', '3 ≤ k < 4', 'k = 3', 'x = 270°'],
+    ['selectPoles', '270° ≤ 45° + k·90° < 360°', '2.5 ≤ k < 3.5', 'k = 3', 'x = 315°'],
+    [
+      'findKeyPoints',
+      'T/4 = 90°/4 = 22.5°',
+      'f(0°) = tan(0°) = 0',
+      'f(22.5°) = tan(−45°) = −1',
+      'f(67.5°) = tan(−135°) = 1',
+      'f(90°) = tan(−180°) = 0',
+    ],
   ]);
 });
 
@@ -56,7 +71,7 @@ test.each([
       [
         'readReciprocalValue',
         'cos(π/6) = √3/2',
-        'sec(π/6) = 1/(√3/2) = 2√3/3',
+        'sec(π/6) = 1/(√3/2) = 2/√3 = 2√3/3',
         'f(19π/6) = −sec(π/6) = −2√3/3 ≈ −1.154701',
       ],
     ],
@@ -67,7 +82,7 @@ test.each([
       ['findAngle', 'θ = 2·2.5 = 5'],
       ['useReferenceAngleNegative', 'α = 2π − 5 ≈ 1.283185', 'sin(5) = −sin(α)'],
       ['approximateValue', 'sin(α) ≈ 0.958924', 'sin(5) = −sin(α) ≈ −0.958924'],
-      ['multiplyByAmplitude', '3·sin(5) ≈ 3·(−0.958924) ≈ −2.876773'],
+      ['multiplyByAmplitude', '3·sin(5) ≈ −2.876773'],
       ['addVerticalShift', 'f(2.5) ≈ −2.876773 + 1 ≈ −1.876773'],
     ],
   ],
@@ -95,6 +110,24 @@ test.each([
 });
 
 test.each([
+  [{ cText: 'π/4', xText: '0' }, ['findAngle', 'θ = 0 + π/4 = π/4']],
+  [{ fn: 'sec', xText: '1' }, ['approximateValue', 'sec(1) = 1/cos(1) ≈ 1.850816', 'f(1) ≈ 1.850816']],
+  [{ aText: '2', xText: '1' }, ['multiplyByAmplitude', 'f(1) ≈ 2·0.841471 ≈ 1.682942']],
+  [{ aText: '3', xText: '5' }, ['multiplyByAmplitude', 'f(5) = 3·sin(5) ≈ −2.876773']],
+  [{ dText: '−1', xText: '0' }, ['addVerticalShift', 'f(0) = 0 − 1 = −1']],
+  [
+    { bText: '2', cText: '−π/3' },
+    ['findZeros', 'sin(2·x − π/3) = 0', '2·x − π/3 = kπ', '2·x = π/3 + kπ', 'x = π/6 + kπ/2'],
+  ],
+  [
+    { bText: '2', cText: '−π/3', shiftForm: 'factored' },
+    ['findZeros', 'sin(2·(x − π/3)) = 0', '2·(x − π/3) = kπ', 'x − π/3 = kπ/2', 'x = π/3 + kπ/2'],
+  ],
+  [
+    { fn: 'sec', dText: '2' },
+    ['findZeroReferenceAngle', 'sec(α) = 2', 'cos(α) = 1/2', 'α = arccos(1/2) = π/3 ≈ 1.047198'],
+  ],
+  [{ aText: '2', dText: '−1' }, ['findQuadrantZeros', 'π − α = π − π/6 = 5π/6', 'x = 5π/6 + 2kπ']],
   [{ dText: '−1' }, ['findMidline', 'y = −1']],
   [{ bText: '2', cText: '−π/3' }, ['findPhaseShiftRight', 'h = −(−π/3)/2 = π/6 ≈ 0.523599']],
   [{ bText: '8', cText: '4', shiftForm: 'factored' }, ['findPhaseShiftLeft', 'h = −4']],
@@ -102,14 +135,35 @@ test.each([
     { fn: 'csc', aText: '2', dText: '1' },
     ['findSplitRange', '|csc(x)| ≥ 1', '|2·csc(x)| ≥ 2', '|f(x) − 1| ≥ 2', 'f(x) ∈ (−∞, −1] ∪ [3, ∞)'],
   ],
-  [{ aText: '2', dText: '−1' }, ['isolateFunction', '2·sin(x) − 1 = 0', 'sin(x) = 1/2']],
+  [{ aText: '2', dText: '−1' }, ['isolateFunction', '2·sin(x) − 1 = 0', '2·sin(x) = 1', 'sin(x) = 1/2']],
   [{ aText: '3', dText: '1' }, ['findZeroReferenceAngle', 'sin(α) = 1/3', 'α = arcsin(1/3) ≈ 0.339837']],
   [{ aText: '3', dText: '1' }, ['findQuadrantZeros', 'x = π + arcsin(1/3) + 2kπ']],
   [{ dText: '1' }, ['findTouchingZeros', 'x = 3π/2 + 2kπ']],
   [{ aText: '3', dText: '5' }, ['excludeBoundedZeros', 'sin(x) ≠ −5/3']],
   [{ fn: 'sec' }, ['excludeSplitZeros', 'sec(x) ≠ 0']],
   [{ fn: 'sec' }, ['findLocalMaxima', 'sec(x) = −1', 'x = π + 2kπ', 'f(x) = −1']],
-  [{ mode: 'step', nText: '1' }, ['selectZeros', '2π ≤ kπ < 4π', 'k = 2, 3', 'x = 2π, 3π']],
+  [{ mode: 'step', nText: '1' }, ['selectZeros', '2π ≤ kπ < 4π', '2 ≤ k < 4', 'k = 2, 3', 'x = 2π, 3π']],
 ])('the steps for %j include %j', (fields, expected) => {
   expect(formatSteps(fields)).toContainEqual(expected);
+});
+
+test.each([
+  ['useReferenceAnglePositive', { xText: '5π/6' }, 'α = π − θ'],
+  ['useReferenceAngleNegative', { xText: '570', angleUnit: 'degrees' }, 'α = φ − 180°'],
+  ['multiplyByAmplitude', { aText: '2' }, 'f(x) = a·sin(θ)'],
+  ['multiplyByAmplitude', { aText: '2', dText: '1' }, 'a·sin(θ)'],
+  ['addVerticalShift', { aText: '2', dText: '1' }, 'f(x) = a·sin(θ) + d'],
+])('the rule of %s for %j is %s', (ruleId, fields, expected) => {
+  expect(formatPlainText(findStep(fields, ruleId).rule)).toBe(expected);
+});
+
+test.each([
+  ['findZeros', {}, ['integerIndex']],
+  ['findZeros', { bText: '−2' }, ['divideByB', 'normalizedFamily']],
+  ['findZeros', { cText: '−1' }, ['subtractC', 'integerIndex']],
+  ['findZeros', { bText: '2', cText: '−1' }, ['subtractThenDivide', 'integerIndex']],
+  ['findZeros', { bText: '2', cText: '−1', shiftForm: 'factored' }, ['divideThenSubtract', 'integerIndex']],
+  ['multiplyByAmplitude', { aText: '3', xText: '5' }, ['unroundedValues']],
+])('the notes of %s for %j are %j', (ruleId, fields, expected) => {
+  expect(findStep(fields, ruleId).noteIds).toEqual(expected);
 });

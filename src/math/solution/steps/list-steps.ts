@@ -1,20 +1,21 @@
-import type { Solution } from '../solution';
-import type { SolutionContext } from '../solution-context';
 import { createDomainStep, createPoleFamilyStep } from './domain-steps';
 import { createExtremumStep } from './extremum-step';
-import { createIntervalStep, listSelectionSteps } from './interval-steps';
+import { createIntervalStep } from './interval-step';
+import { createKeyPointStep } from './key-point-step';
 import {
   createAmplitudeStep,
-  createKeyPointStep,
   createMidlineStep,
   createPeriodStep,
   createPhaseShiftStep,
 } from './parameter-steps';
 import { createPointContext } from './point-context';
 import { createRangeStep } from './range-step';
+import { listSelectionSteps } from './selection-steps';
 import type { Step } from './step';
 import { listValueSteps } from './value-steps';
 import { listZeroSteps } from './zero-steps';
+import type { Solution } from '../solution';
+import type { SolutionContext } from '../solution-context';
 
 function listQuantitySteps(context: SolutionContext): (Step | null)[] {
   return [

@@ -1,18 +1,13 @@
-import {
-  buildAbsolute,
-  buildEquation,
-  buildFraction,
-  buildInteger,
-  buildNegation,
-} from '../../expression/builders';
-import { createDisplayNumber, getPrimaryForm } from '../../expression/display-number';
+import { buildValueDerivation } from './derivation';
+import type { Step } from './step';
+import { buildAbsolute, buildEquation, buildFraction, buildNegation } from '../../expression/builders';
+import { buildMagnitude } from '../../expression/display-number';
 import type { Expression } from '../../expression/expression';
 import { buildAngle } from '../../expression/number-builders';
 import { SYMBOLS } from '../../expression/symbols';
-import { getBasePeriod, getPeriod, getPhaseShift } from '../../functions/trig-function';
+import { getBasePeriod, getPhaseShift } from '../../functions/trig-function';
+import { createDisplayX } from '../display-coordinates';
 import type { SolutionContext } from '../solution-context';
-import { buildExactDerivation, buildValueDerivation } from './derivation';
-import type { Step } from './step';
 
 export function createPeriodStep({ trigFunction, printed, quantities }: SolutionContext): Step {
   const basePeriod = buildAngle(getBasePeriod(trigFunction), trigFunction.angleUnit);
@@ -57,24 +52,11 @@ export function createPhaseShiftStep({ trigFunction, printed }: SolutionContext)
     return buildNegation(trigFunction.shiftForm === 'factored' ? c : buildFraction(c, b));
   }
 
-  const value = createDisplayNumber(phaseShift, trigFunction.angleUnit);
+  const value = createDisplayX(trigFunction, phaseShift);
   return {
     ruleId: phaseShift.getSign() < 0 ? 'findPhaseShiftLeft' : 'findPhaseShiftRight',
     rule: buildEquation(SYMBOLS.h, buildShift(SYMBOLS.b, SYMBOLS.c)),
     lines: [buildValueDerivation(SYMBOLS.h, buildShift(printed.b, printed.c), value)],
-    textValues: { formula: buildAngle(phaseShift.abs(), trigFunction.angleUnit) },
-  };
-}
-
-export function createKeyPointStep({ trigFunction, quantities }: SolutionContext): Step {
-  const { angleUnit } = trigFunction;
-  const four = buildInteger(4);
-  const quarterPeriod = buildAngle(getPeriod(trigFunction).scale(1, 4), angleUnit);
-  const substitution = buildFraction(getPrimaryForm(quantities.period), four);
-  return {
-    ruleId: 'findKeyPoints',
-    rule: null,
-    lines: [buildExactDerivation(buildFraction(SYMBOLS.period, four), substitution, quarterPeriod)],
-    textValues: { formula: buildEquation(SYMBOLS.x, buildAngle(getPhaseShift(trigFunction), angleUnit)) },
+    textValues: { formula: buildMagnitude(value) },
   };
 }

@@ -1,5 +1,5 @@
 import type { Expression } from '../../expression/expression';
-import { buildAngle, type Notation } from '../../expression/number-builders';
+import { buildAngle, deriveNotation, type Notation } from '../../expression/number-builders';
 import { SYMBOLS } from '../../expression/symbols';
 import type { AngleReduction } from '../../functions/angle-reduction';
 import type { PrintedFunction } from '../../functions/function-expression';
@@ -35,13 +35,11 @@ export function createPointContext(
 ): PointContext {
   const { angleUnit, notations } = trigFunction;
   const { reduction } = result.evaluation;
-  const hasDecimalInput = [notations.b, notations.c, result.xNotation].includes('decimal');
 
   function createPrintedAngle(value: PiPolynomial, letter: Expression | null): PrintedAngle {
-    const isPiMultiple = value.isPiMultiple();
-    const notation = hasDecimalInput && !isPiMultiple ? 'decimal' : 'fraction';
+    const notation = deriveNotation(value, [notations.b, notations.c, result.xNotation]);
     const exact = buildAngle(value, angleUnit, notation);
-    const isSimple = isPiMultiple ? angleUnit === 'radians' : value.isRational();
+    const isSimple = value.isPiMultiple() ? angleUnit === 'radians' : value.isRational();
     return { value, notation, exact, isSimple, label: letter && !isSimple ? letter : exact };
   }
 

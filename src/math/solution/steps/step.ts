@@ -49,7 +49,17 @@ type PeriodRuleId = 'findInterval' | 'selectZeros' | 'selectMaxima' | 'selectMin
 export type StepRuleId = ValueRuleId | QuantityRuleId | ZeroRuleId | PeriodRuleId;
 
 /** A sentence that follows the rule's explanation in special cases. */
-export type StepNoteId = 'negativeFactor' | 'normalizedFamily' | 'rationalDenominator' | 'unroundedValues';
+export type StepNoteId =
+  | 'negativeFactor'
+  | 'divideByB'
+  | 'subtractC'
+  | 'subtractThenDivide'
+  | 'divideThenSubtract'
+  | 'integerIndex'
+  | 'normalizedFamily'
+  | 'keyPointPoles'
+  | 'rationalDenominator'
+  | 'unroundedValues';
 
 export interface Step {
   /** Selects the title and the explanation. It can occur twice in one solution. */

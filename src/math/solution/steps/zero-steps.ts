@@ -1,31 +1,33 @@
+import { buildValueDerivation } from './derivation';
+import { deriveFamily } from './family-derivation';
+import type { Step } from './step';
 import {
   buildAbsolute,
   buildCall,
   buildEquation,
+  buildFraction,
   buildHighlight,
   buildInteger,
   buildMultiple,
   buildNegation,
-  buildFraction,
   buildRelation,
   buildSum,
 } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
-import { buildAngle, buildExact } from '../../expression/number-builders';
+import { buildExact, buildStandardAngle } from '../../expression/number-builders';
 import { SYMBOLS } from '../../expression/symbols';
-import { buildOutputAtAngle } from '../../functions/function-expression';
+import type { Quadrant } from '../../functions/angle-reduction';
+import { buildOutput } from '../../functions/function-expression';
 import { FUNCTION_TABLE } from '../../functions/function-table';
-import { buildInverseCall } from '../../functions/inverse-angle';
+import { buildInverseCall, getInverseArgument } from '../../functions/inverse-angle';
 import { QUADRANT_TABLE } from '../../functions/quadrants';
-import { convertDegrees } from '../../numbers/angle-unit';
+import type { AngleUnit } from '../../numbers/angle-unit';
+import { PiPolynomial } from '../../numbers/pi-polynomial';
 import type { Position } from '../../numbers/position';
-import { buildSpacingTerm, createDisplayPosition } from '../display-family';
+import { buildPosition, buildSpacingTerm, createDisplayPosition } from '../display-family';
 import type { SolvedFamily } from '../periodic-family';
 import type { SolutionContext } from '../solution-context';
 import { getZeroTarget, type QuadrantFamily } from '../zeros';
-import { buildExactDerivation, buildValueDerivation } from './derivation';
-import { deriveFamily } from './family-derivation';
-import type { Step } from './step';
 
 function buildTarget({ trigFunction }: SolutionContext): Expression {
   return buildExact(getZeroTarget(trigFunction));
@@ -40,15 +42,18 @@ function createUnshiftedStep(context: SolutionContext, family: SolvedFamily): St
 
 function createIsolationStep(context: SolutionContext): Step | null {
   const { trigFunction, printed, argument } = context;
-  const { fn, d } = trigFunction;
+  const { fn, a, d, notations } = trigFunction;
   if (d.isZero()) return null;
+  const call = buildCall(fn, argument);
+  const lines = [buildEquation(buildOutput(printed, call), SYMBOLS.zero)];
+  if (!a.equals(PiPolynomial.ONE)) {
+    lines.push(buildEquation(buildMultiple(printed.a, call), buildExact(d.negate(), notations.d)));
+  }
+  lines.push(buildEquation(call, buildHighlight(buildTarget(context))));
   return {
     ruleId: 'isolateFunction',
     rule: buildEquation(buildCall(fn, SYMBOLS.theta), buildNegation(buildFraction(SYMBOLS.d, SYMBOLS.a))),
-    lines: [
-      buildEquation(buildOutputAtAngle(printed, argument), SYMBOLS.zero),
-      buildExactDerivation(buildCall(fn, argument), null, buildTarget(context)),
-    ],
+    lines,
     textValues: { fn },
   };
 }
@@ -65,40 +70,59 @@ function createExclusionStep(context: SolutionContext): Step {
   };
 }
 
-function createReferenceAngleStep({ trigFunction }: SolutionContext, referenceAngle: Position): Step {
+function createZeroReferenceAngleStep({ trigFunction }: SolutionContext, referenceAngle: Position): Step {
   const { fn, angleUnit } = trigFunction;
   const { reciprocalOf } = FUNCTION_TABLE[fn];
   const magnitude = getZeroTarget(trigFunction).abs();
   const call = buildCall(fn, SYMBOLS.alpha);
+  const reciprocalCall = reciprocalOf && buildCall(reciprocalOf, SYMBOLS.alpha);
+  const angle = createDisplayPosition(referenceAngle, angleUnit);
+
+  const lines = [buildEquation(call, buildExact(magnitude))];
+  if (reciprocalCall)
+    lines.push(buildEquation(reciprocalCall, buildExact(getInverseArgument(fn, magnitude))));
+  lines.push(buildValueDerivation(SYMBOLS.alpha, buildInverseCall(fn, magnitude), angle));
   return {
     ruleId: 'findZeroReferenceAngle',
-    rule:
-      reciprocalOf && buildEquation(buildCall(reciprocalOf, SYMBOLS.alpha), buildFraction(SYMBOLS.one, call)),
-    lines: [
-      buildEquation(call, buildExact(magnitude)),
-      buildValueDerivation(
-        SYMBOLS.alpha,
-        buildInverseCall(fn, magnitude),
-        createDisplayPosition(referenceAngle, angleUnit),
-      ),
-    ],
+    rule: reciprocalCall && buildEquation(reciprocalCall, buildFraction(SYMBOLS.one, call)),
+    lines,
     textValues: { fn },
   };
 }
 
-function createQuadrantStep(context: SolutionContext, family: QuadrantFamily): Step {
-  const { fn, angleUnit } = context.trigFunction;
-  const { axisDegrees, direction } = QUADRANT_TABLE[family.quadrant];
-  const angles = buildSum(
-    buildAngle(convertDegrees(axisDegrees, angleUnit), angleUnit),
-    buildMultiple(buildInteger(direction), SYMBOLS.alpha),
-    buildSpacingTerm(family.angles.spacing, angleUnit),
+/** Builds the angle in `quadrant` that has `referenceAngle`, such as π − α. */
+function buildQuadrantAngle(
+  quadrant: Quadrant,
+  referenceAngle: Expression,
+  angleUnit: AngleUnit,
+): Expression {
+  const { axisDegrees, direction } = QUADRANT_TABLE[quadrant];
+  return buildSum(
+    buildStandardAngle(axisDegrees, angleUnit),
+    buildMultiple(buildInteger(direction), referenceAngle),
   );
+}
+
+function createQuadrantStep(
+  context: SolutionContext,
+  family: QuadrantFamily,
+  referenceAngle: Position,
+): Step {
+  const { fn, angleUnit } = context.trigFunction;
+  const { quadrant, angles } = family;
+  const angle = buildQuadrantAngle(quadrant, SYMBOLS.alpha, angleUnit);
+  const { lines, noteIds } = deriveFamily(context, family);
+  // In quadrant I the angle is α itself, and an inverse call does not combine with the axis angle.
+  if (quadrant !== 1 && !referenceAngle.inverseTerm) {
+    const substitution = buildQuadrantAngle(quadrant, buildPosition(referenceAngle, angleUnit), angleUnit);
+    lines.unshift(buildEquation(angle, substitution, buildPosition(angles.offset, angleUnit)));
+  }
   return {
-    ...deriveFamily(context, family),
     ruleId: 'findQuadrantZeros',
-    rule: buildEquation(SYMBOLS.theta, angles),
-    textValues: { fn, quadrant: family.quadrant, formula: buildTarget(context) },
+    rule: buildEquation(SYMBOLS.theta, buildSum(angle, buildSpacingTerm(angles.spacing, angleUnit))),
+    lines,
+    textValues: { fn, quadrant, formula: buildTarget(context) },
+    noteIds,
   };
 }
 
@@ -120,8 +144,8 @@ export function listZeroSteps(context: SolutionContext): (Step | null)[] {
     case 'quadrants':
       return [
         createIsolationStep(context),
-        createReferenceAngleStep(context, zeros.referenceAngle),
-        ...zeros.families.map((family) => createQuadrantStep(context, family)),
+        createZeroReferenceAngleStep(context, zeros.referenceAngle),
+        ...zeros.families.map((family) => createQuadrantStep(context, family, zeros.referenceAngle)),
       ];
   }
 }

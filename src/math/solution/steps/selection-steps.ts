@@ -1,54 +1,50 @@
+import type { Step, StepRuleId } from './step';
 import {
   buildEquation,
   buildHighlight,
   buildInteger,
-  buildInterval,
   buildList,
-  buildMultiple,
   buildRelationChain,
-  buildSum,
 } from '../../expression/builders';
-import { getPrimaryForm } from '../../expression/display-number';
 import type { Expression } from '../../expression/expression';
-import { buildAngle } from '../../expression/number-builders';
+import { hasSamePlainText } from '../../expression/format-plain-text';
+import { buildAngle, buildExact } from '../../expression/number-builders';
 import { SYMBOLS } from '../../expression/symbols';
 import type { AngleUnit } from '../../numbers/angle-unit';
 import { buildFamilyTerm, buildPosition } from '../display-family';
 import { listFamilyMembers, type PeriodicFamily, type SolvedFamily } from '../periodic-family';
 import type { Interval, PeriodResult } from '../solution';
 import type { SolutionContext } from '../solution-context';
-import type { Step, StepRuleId } from './step';
 
-function buildPeriodInterval(startIndex: Expression, endIndex: Expression, period: Expression): Expression {
-  return buildInterval(buildMultiple(startIndex, period), buildMultiple(endIndex, period), '[)');
+/** Builds start ≤ value < end. */
+function buildHalfOpenBounds(start: Expression, value: Expression, end: Expression): Expression {
+  return buildRelationChain(start, [
+    { operator: '≤', operand: value },
+    { operator: '<', operand: end },
+  ]);
 }
 
-export function createIntervalStep(
-  { quantities }: SolutionContext,
-  { n, displayInterval }: PeriodResult,
-): Step {
-  const substitution = buildPeriodInterval(
-    buildInteger(n),
-    buildInteger(n + 1),
-    getPrimaryForm(quantities.period),
-  );
-  return {
-    ruleId: 'findInterval',
-    rule: buildPeriodInterval(SYMBOLS.n, buildSum(SYMBOLS.n, SYMBOLS.one), SYMBOLS.period),
-    lines: [buildEquation(substitution, buildHighlight(displayInterval.exact))],
-    textValues: { formula: buildEquation(SYMBOLS.n, buildInteger(n)) },
-  };
+/** Solves start ≤ offset + k·spacing < end for k. Returns null if the bounds of k are irrational. */
+function buildIndexBounds({ offset, spacing }: PeriodicFamily, { start, end }: Interval): Expression | null {
+  const lowerBound = start.subtract(offset.exactPart).divide(spacing);
+  const upperBound = end.subtract(offset.exactPart).divide(spacing);
+  if (offset.inverseTerm || !lowerBound.isRational()) return null;
+  return buildHalfOpenBounds(buildExact(lowerBound, 'decimal'), SYMBOLS.k, buildExact(upperBound, 'decimal'));
 }
 
 function listSelectionLines(family: PeriodicFamily, interval: Interval, angleUnit: AngleUnit): Expression[] {
   const members = listFamilyMembers(family, interval);
   const indices = members.map(({ index }) => buildInteger(index));
   const positions = members.map(({ position }) => buildHighlight(buildPosition(position, angleUnit)));
+  const condition = buildHalfOpenBounds(
+    buildAngle(interval.start, angleUnit),
+    buildFamilyTerm(family, angleUnit),
+    buildAngle(interval.end, angleUnit),
+  );
+  const indexBounds = buildIndexBounds(family, interval);
   return [
-    buildRelationChain(buildAngle(interval.start, angleUnit), [
-      { operator: '≤', operand: buildFamilyTerm(family, angleUnit) },
-      { operator: '<', operand: buildAngle(interval.end, angleUnit) },
-    ]),
+    condition,
+    ...(indexBounds && !hasSamePlainText(indexBounds, condition) ? [indexBounds] : []),
     buildEquation(SYMBOLS.k, buildList(...indices)),
     buildEquation(SYMBOLS.x, buildList(...positions)),
   ];
