@@ -17,8 +17,11 @@ export interface PiTerm {
 
 export type Sign = -1 | 0 | 1;
 
-function isSameTerm(term: PiTerm, other: PiTerm | undefined): boolean {
-  return term.exponent === other?.exponent && term.coefficient.equals(other.coefficient);
+/** A `Fraction` is always in lowest terms, so equal coefficients have equal fields. */
+function isSameTerm({ coefficient, exponent }: PiTerm, other: PiTerm | undefined): boolean {
+  if (exponent !== other?.exponent) return false;
+  const { s: sign, n: numerator, d: denominator } = other.coefficient;
+  return coefficient.s === sign && coefficient.n === numerator && coefficient.d === denominator;
 }
 
 function addTerm(terms: readonly PiTerm[], addend: PiTerm): readonly PiTerm[] {

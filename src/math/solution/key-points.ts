@@ -1,8 +1,10 @@
 import { createDisplayX, createDisplayY } from './display-coordinates';
 import type { KeyPoint } from './solution';
+import type { DisplayNumber } from '../expression/display-number';
 import { FUNCTION_TABLE } from '../functions/function-table';
 import { getStandardValue } from '../functions/standard-values';
 import { getPeriod, getPhaseShift, type TrigFunction } from '../functions/trig-function';
+import type { Sign } from '../numbers/pi-polynomial';
 
 const QUARTER_INDICES = [0, 1, 2, 3, 4];
 
@@ -12,14 +14,19 @@ export function listKeyPoints(trigFunction: TrigFunction): KeyPoint[] {
   const start = getPhaseShift(trigFunction);
   const period = getPeriod(trigFunction);
   const degreesPerQuarter = (b.getSign() * FUNCTION_TABLE[fn].periodDegrees) / 4;
+  // fn is 0, 1 or −1 at a quarter period, so its sign determines y.
+  const yBySign: Record<Sign, DisplayNumber> = {
+    '-1': createDisplayY(trigFunction, d.subtract(a)),
+    0: createDisplayY(trigFunction, d),
+    1: createDisplayY(trigFunction, d.add(a)),
+  };
   return QUARTER_INDICES.map((index) => {
     const angleDegrees = index * degreesPerQuarter;
-    // fn is 0, 1 or −1 at a quarter period, so the coefficient is its whole value.
-    const baseValue = getStandardValue(fn, angleDegrees)?.coefficient;
+    const baseValue = getStandardValue(fn, angleDegrees);
     return {
       angleDegrees,
       x: createDisplayX(trigFunction, start.add(period.scale(index, 4))),
-      y: baseValue ? createDisplayY(trigFunction, a.multiply(baseValue).add(d)) : null,
+      y: baseValue && yBySign[baseValue.coefficient.getSign()],
     };
   });
 }

@@ -1,18 +1,18 @@
 import type { Proof, ProofLine } from './proof';
+import type { SolutionContext } from '../solution-context';
 import { buildCall, buildHighlight, buildSum } from '../../expression/builders';
 import { getPrimaryForm } from '../../expression/display-number';
-import { buildAngle } from '../../expression/number-builders';
+import { buildStandardAngle } from '../../expression/number-builders';
 import { SYMBOLS } from '../../expression/symbols';
 import { buildArgument, buildOutputAtAngle, F_OF_X } from '../../functions/function-expression';
-import { getBasePeriod } from '../../functions/trig-function';
+import { FUNCTION_TABLE } from '../../functions/function-table';
 import { PiPolynomial } from '../../numbers/pi-polynomial';
-import type { SolutionContext } from '../solution-context';
 
 /** Proves f(x + T) = f(x). */
 export function provePeriodicity({ trigFunction, printed, argument, quantities }: SolutionContext): Proof {
   const { fn, b, angleUnit } = trigFunction;
   const period = getPrimaryForm(quantities.period);
-  const basePeriod = getBasePeriod(trigFunction);
+  const { periodDegrees } = FUNCTION_TABLE[fn];
   const shiftedX = buildSum(SYMBOLS.x, period);
 
   const lines: ProofLine[] = [
@@ -23,7 +23,7 @@ export function provePeriodicity({ trigFunction, printed, argument, quantities }
     },
   ];
   if (argument.kind !== 'variable') {
-    const angleChange = buildAngle(basePeriod.scale(b.getSign()), angleUnit);
+    const angleChange = buildStandardAngle(b.getSign() * periodDegrees, angleUnit);
     lines.push({
       expression: buildOutputAtAngle(printed, buildSum(argument, angleChange)),
       reasonId: b.equals(PiPolynomial.ONE) ? 'reorder' : 'multiplyOut',
@@ -33,7 +33,7 @@ export function provePeriodicity({ trigFunction, printed, argument, quantities }
     {
       expression: buildOutputAtAngle(printed, argument),
       reasonId: 'basePeriod',
-      textValues: { fn, formula: buildAngle(basePeriod, angleUnit) },
+      textValues: { fn, formula: buildStandardAngle(periodDegrees, angleUnit) },
     },
     { expression: buildHighlight(F_OF_X), reasonId: 'definition' },
   );

@@ -1,6 +1,7 @@
 import { buildExactDerivation, buildValueDerivation } from './derivation';
 import type { PointContext, PrintedAngle } from './point-context';
 import type { Step } from './step';
+import { buildSpacingTerm } from '../display-family';
 import {
   buildAbsolute,
   buildCall,
@@ -14,7 +15,7 @@ import {
 import { createDisplayNumber, getPrimaryForm } from '../../expression/display-number';
 import type { Expression } from '../../expression/expression';
 import { hasSamePlainText } from '../../expression/format-plain-text';
-import { buildAngle, buildStandardAngle } from '../../expression/number-builders';
+import { buildStandardAngle } from '../../expression/number-builders';
 import { SYMBOLS } from '../../expression/symbols';
 import type { Quadrant } from '../../functions/angle-reduction';
 import { buildArgument } from '../../functions/function-expression';
@@ -22,7 +23,6 @@ import type { FunctionName } from '../../functions/function-table';
 import { getQuadrantSign, QUADRANT_TABLE } from '../../functions/quadrants';
 import { FULL_TURN } from '../../numbers/angle-unit';
 import { PiPolynomial } from '../../numbers/pi-polynomial';
-import { buildSpacingTerm } from '../display-family';
 
 function buildAngleDerivation(
   { trigFunction }: PointContext,
@@ -56,7 +56,7 @@ export function createFullTurnStep(context: PointContext, fn: FunctionName): Ste
   const { trigFunction, reduction, angle, reducedAngle } = context;
   const { angleUnit } = trigFunction;
   if (reducedAngle === angle) return null;
-  const fullTurn = buildAngle(FULL_TURN[angleUnit], angleUnit);
+  const fullTurn = buildStandardAngle(360, angleUnit);
   const substitution = buildSum(angle.exact, buildMultiple(buildInteger(-reduction.turnCount), fullTurn));
   const coterminalAngle = buildSum(SYMBOLS.theta, buildSpacingTerm(FULL_TURN[angleUnit], angleUnit));
   return {

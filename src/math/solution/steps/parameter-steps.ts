@@ -1,16 +1,20 @@
 import { buildValueDerivation } from './derivation';
 import type { Step } from './step';
+import { createDisplayX } from '../display-coordinates';
+import type { SolutionContext } from '../solution-context';
 import { buildAbsolute, buildEquation, buildFraction, buildNegation } from '../../expression/builders';
 import { buildMagnitude } from '../../expression/display-number';
 import type { Expression } from '../../expression/expression';
-import { buildAngle } from '../../expression/number-builders';
+import { buildStandardAngle } from '../../expression/number-builders';
 import { SYMBOLS } from '../../expression/symbols';
-import { getBasePeriod, getPhaseShift } from '../../functions/trig-function';
-import { createDisplayX } from '../display-coordinates';
-import type { SolutionContext } from '../solution-context';
+import { FUNCTION_TABLE } from '../../functions/function-table';
+import { getPhaseShift } from '../../functions/trig-function';
 
 export function createPeriodStep({ trigFunction, printed, quantities }: SolutionContext): Step {
-  const basePeriod = buildAngle(getBasePeriod(trigFunction), trigFunction.angleUnit);
+  const basePeriod = buildStandardAngle(
+    FUNCTION_TABLE[trigFunction.fn].periodDegrees,
+    trigFunction.angleUnit,
+  );
   return {
     ruleId: 'findPeriod',
     rule: buildEquation(SYMBOLS.period, buildFraction(basePeriod, buildAbsolute(SYMBOLS.b))),
