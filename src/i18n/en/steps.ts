@@ -60,7 +60,7 @@ const rules = {
   },
   findAmplitude: {
     title: 'Find the amplitude',
-    explanation: 'The amplitude |a| is how far the graph rises and falls from its midline.',
+    explanation: 'The amplitude |a| is how far the graph rises and falls from its center line.',
   },
   findStretchFactor: {
     title: 'Find the stretch factor',
@@ -88,12 +88,13 @@ const rules = {
   },
   findBoundedRange: {
     title: 'Find the range',
-    explanation: 'The {{fn}} takes every value from −1 to 1, so f reaches |a| below and above its midline.',
+    explanation:
+      'The {{fn}} takes every value from −1 to 1, so f reaches |a| below and above its center line.',
   },
   findSplitRange: {
     title: 'Find the range',
     explanation:
-      'The {{fn}} takes every value up to −1 and from 1 on, so f stays at least |a| away from its midline.',
+      'The {{fn}} takes every value up to −1 and from 1 on, so f stays at least |a| away from its center line.',
   },
   findFullRange: {
     title: 'Find the range',

@@ -1,5 +1,4 @@
 import type { Proof, ProofLine } from './proof';
-import type { SolutionContext } from '../solution-context';
 import { buildCall, buildHighlight, buildSum } from '../../expression/builders';
 import { getPrimaryForm } from '../../expression/display-number';
 import { buildStandardAngle } from '../../expression/number-builders';
@@ -7,6 +6,7 @@ import { SYMBOLS } from '../../expression/symbols';
 import { buildArgument, buildOutputAtAngle, F_OF_X } from '../../functions/function-expression';
 import { FUNCTION_TABLE } from '../../functions/function-table';
 import { PiPolynomial } from '../../numbers/pi-polynomial';
+import type { SolutionContext } from '../solution-context';
 
 /** Proves f(x + T) = f(x). */
 export function provePeriodicity({ trigFunction, printed, argument, quantities }: SolutionContext): Proof {

@@ -1,7 +1,6 @@
 import { buildExactDerivation, buildValueDerivation } from './derivation';
 import type { PointContext, PrintedAngle } from './point-context';
 import type { Step } from './step';
-import { buildSpacingTerm } from '../display-family';
 import {
   buildAbsolute,
   buildCall,
@@ -23,6 +22,7 @@ import type { FunctionName } from '../../functions/function-table';
 import { getQuadrantSign, QUADRANT_TABLE } from '../../functions/quadrants';
 import { FULL_TURN } from '../../numbers/angle-unit';
 import { PiPolynomial } from '../../numbers/pi-polynomial';
+import { buildSpacingTerm } from '../display-family';
 
 function buildAngleDerivation(
   { trigFunction }: PointContext,

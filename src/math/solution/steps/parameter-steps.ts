@@ -1,7 +1,5 @@
 import { buildValueDerivation } from './derivation';
 import type { Step } from './step';
-import { createDisplayX } from '../display-coordinates';
-import type { SolutionContext } from '../solution-context';
 import { buildAbsolute, buildEquation, buildFraction, buildNegation } from '../../expression/builders';
 import { buildMagnitude } from '../../expression/display-number';
 import type { Expression } from '../../expression/expression';
@@ -9,6 +7,8 @@ import { buildStandardAngle } from '../../expression/number-builders';
 import { SYMBOLS } from '../../expression/symbols';
 import { FUNCTION_TABLE } from '../../functions/function-table';
 import { getPhaseShift } from '../../functions/trig-function';
+import { createDisplayX } from '../display-coordinates';
+import type { SolutionContext } from '../solution-context';
 
 export function createPeriodStep({ trigFunction, printed, quantities }: SolutionContext): Step {
   const basePeriod = buildStandardAngle(
