@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
+
+import { playErrorHaptic } from '@/ui/haptics';
 
 import {
   enterValue,
@@ -117,7 +118,7 @@ describe('errors', () => {
   test('plays the error haptic', async () => {
     await renderWithTwoErrors();
 
-    expect(Haptics.notificationAsync).toHaveBeenCalledWith(Haptics.NotificationFeedbackType.Error);
+    expect(playErrorHaptic).toHaveBeenCalledTimes(1);
   });
 
   test('sets the error as the accessibility hint of its field', async () => {

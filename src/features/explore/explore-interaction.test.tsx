@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
 import * as curveSampling from '@/math/plot/sample-curve';
+import { playSelectionHaptic } from '@/ui/haptics';
 
 import { pressButton } from '../../../test/support/calculator-actions';
 import { INCLUDE_HIDDEN } from '../../../test/support/element-queries';
@@ -38,7 +38,7 @@ describe('tracing', () => {
     fireGesture('graph-drag', [{ x: QUARTER_TURN_POINTER_X }]);
     fireGesture('graph-drag', [{ x: QUARTER_TURN_POINTER_X + 2 }]);
 
-    expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);
+    expect(playSelectionHaptic).toHaveBeenCalledTimes(1);
   });
 
   test('moves the point to a tap', async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
+
+import { playSelectionHaptic } from '@/ui/haptics';
 
 import { KEY_REPEAT_INTERVAL_MS } from './repeating-key';
 import {
@@ -126,7 +127,7 @@ describe('typing', () => {
 
     await typeOnKeypad(user, '7');
 
-    expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);
+    expect(playSelectionHaptic).toHaveBeenCalledTimes(1);
   });
 
   test('does not render the keypad again on a key press', async () => {
