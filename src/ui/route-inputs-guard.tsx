@@ -1,5 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useSetAtom } from 'jotai';
+import { useRoute } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { type CalculatorInputs } from '@/math/input/calculator-inputs';
 import { decodeInputs } from '@/math/input/decode-inputs';
 import { type ValidatedInputs, validateInputs } from '@/math/input/validate-inputs';
-import { loadInputsAtom } from '@/state/calculator-atoms';
+import { useOpenCalculator } from '@/state/use-open-calculator';
 
 import { Screen } from './screen';
 import { ScreenHeader } from './screen-header';
@@ -25,17 +24,13 @@ interface RouteInputsGuardProps {
 export function RouteInputsGuard({ screenTitle, children }: RouteInputsGuardProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const loadInputs = useSetAtom(loadInputsAtom);
-  const inputs = decodeInputs(useLocalSearchParams());
+  const openCalculator = useOpenCalculator();
+  // `useLocalSearchParams` would percent-decode the text a second time.
+  const inputs = decodeInputs({ ...useRoute().params });
   const validation = inputs && validateInputs(inputs);
   if (inputs && validation?.isValid) {
     return <AccentProvider fn={inputs.fn}>{children(inputs, validation.inputs)}</AccentProvider>;
   }
-
-  const openCalculator = (): void => {
-    if (inputs) loadInputs(inputs);
-    router.dismissTo('/');
-  };
 
   return (
     <Screen>
@@ -45,7 +40,7 @@ export function RouteInputsGuard({ screenTitle, children }: RouteInputsGuardProp
         illustration={<Unlink size={48} color={colors.error} />}
         title={t('invalidLink.title')}
         description={t(inputs ? 'invalidLink.invalidValues' : 'invalidLink.unreadable')}
-        action={{ label: t('invalidLink.openCalculator'), onPress: openCalculator }}
+        action={{ label: t('invalidLink.openCalculator'), onPress: () => openCalculator(inputs) }}
       />
     </Screen>
   );

@@ -4,15 +4,23 @@ import { AccessibilityInfo } from 'react-native';
 import { EMPTY_INPUTS } from '@/math/input/calculator-inputs';
 import { openInputRoute } from '@/state/input-routes';
 
-import { getField, pressButton, pressCalculate } from '../../../test/support/calculator-actions';
+import { ANNOUNCEMENT_DELAY_MS } from './use-answer-announcement';
+import {
+  getField,
+  pressButton,
+  pressCalculate,
+  selectOption,
+} from '../../../test/support/calculator-actions';
 import { getSpokenTrace } from '../../../test/support/explore-actions';
-import { renderApp, waitForStorage } from '../../../test/support/render-app';
+import { advanceTime, renderApp, waitForStorage } from '../../../test/support/render-app';
 import { rejectNextCall } from '../../../test/support/test-storage';
 
 const COSINE_URL = '/result?fn=cos&aText=2&bText=1/2&xText=-pi/3';
 
 test('announces the answer to screen readers', async () => {
   await renderApp({ initialUrl: '/result?xText=pi/6' });
+
+  await advanceTime(ANNOUNCEMENT_DELAY_MS);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'f of pi over 6 equals 1 over 2 equals 0.5',
@@ -34,6 +42,16 @@ test('opens Explore with the same inputs', async () => {
 });
 
 describe('Edit', () => {
+  test('keeps URL syntax in a field as text', async () => {
+    const { user } = await renderApp();
+    await act(async () => openInputRoute('/result', { ...EMPTY_INPUTS, nText: '%31&aText=9#x' }));
+
+    await pressButton(user, 'Edit');
+    await selectOption(user, 'Periodic step n');
+
+    expect(getField('Step n')).toHaveDisplayValue('%31&aText=9#x');
+  });
+
   test('fills the Calculator with the values of a deep link', async () => {
     const { user } = await renderApp({ initialUrl: COSINE_URL });
 

@@ -1,13 +1,10 @@
-import { router } from 'expo-router';
-import { useSetAtom } from 'jotai';
 import { type ComponentType, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type FunctionName } from '@/math/functions/function-table';
-import { type CalculatorInputs } from '@/math/input/calculator-inputs';
 import { computeSolution } from '@/math/solution/compute-solution';
-import { loadInputsAtom } from '@/state/calculator-atoms';
 import { openInputRoute } from '@/state/input-routes';
+import { useOpenCalculator } from '@/state/use-open-calculator';
 import { RouteInputsGuard } from '@/ui/route-inputs-guard';
 
 import { SolutionScreen } from './solution-screen';
@@ -19,12 +16,7 @@ interface ResultScreenProps {
 /** Solves the calculation in the route parameters. Memoized, because a route renders again when its focus changes. */
 export const ResultScreen = memo(function ResultScreen({ TutorialList }: ResultScreenProps): ReactElement {
   const { t } = useTranslation();
-  const loadInputs = useSetAtom(loadInputsAtom);
-
-  const editInputs = (inputs: CalculatorInputs): void => {
-    loadInputs(inputs);
-    router.dismissTo('/');
-  };
+  const openCalculator = useOpenCalculator();
 
   return (
     <RouteInputsGuard screenTitle={t('result.title')}>
@@ -32,7 +24,7 @@ export const ResultScreen = memo(function ResultScreen({ TutorialList }: ResultS
         <SolutionScreen
           solution={computeSolution(validatedInputs)}
           tutorialList={<TutorialList fn={inputs.fn} />}
-          onEdit={() => editInputs(inputs)}
+          onEdit={() => openCalculator(inputs)}
           onExplore={() => openInputRoute('/explore', inputs)}
         />
       )}

@@ -11,11 +11,11 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 import { SPACING } from '@/ui/theme/metrics';
-import { useAnnouncement } from '@/ui/use-announcement';
 import { useFallibleAction } from '@/ui/use-fallible-action';
 
-import { formatAnnouncement, formatSharedText } from './result-text';
+import { formatSharedText } from './result-text';
 import { SolutionLayout, type SolutionLayoutProps } from './solution-layout';
+import { useAnswerAnnouncement } from './use-answer-announcement';
 
 function RetryNotice({ message, onRetry }: { message: string; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function SolutionScreen(props: Omit<SolutionLayoutProps, 'onShare'>): Rea
   const { t } = useTranslation();
   const { shareText } = useServices();
   const sharing = useFallibleAction(() => shareText(formatSharedText(t, solution)));
-  useAnnouncement(formatAnnouncement(t, solution));
+  useAnswerAnnouncement(solution);
 
   return (
     <Screen>
