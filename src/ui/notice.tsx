@@ -12,7 +12,7 @@ import { RADIUS, SPACING } from './theme/metrics';
 import { useColors } from './theme/theme-context';
 import { useAnnouncement } from './use-announcement';
 
-export type NoticeSeverity = 'error' | 'info' | 'success';
+type NoticeSeverity = 'error' | 'info' | 'success';
 
 const APPEARANCE_BY_SEVERITY: Record<
   NoticeSeverity,

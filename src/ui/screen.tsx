@@ -1,9 +1,17 @@
 import { type ComponentPropsWithRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from './theme/create-styles-hook';
 import { MAX_CONTENT_WIDTH, SPACING } from './theme/metrics';
+
+/** A centered column of limited width with the screen's side margins. */
+export const COLUMN_STYLE: ViewStyle = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+  paddingHorizontal: SPACING.lg,
+};
 
 /** The root of a screen. It applies the top and side insets; the content applies the bottom inset. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
@@ -30,12 +38,5 @@ export function ScreenScrollView({
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  column: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-  },
+  column: { ...COLUMN_STYLE, flexGrow: 1, gap: SPACING.md },
 }));

@@ -1,7 +1,1 @@
-import { type ReactElement } from 'react';
-
-import { HistoryScreen } from '@/features/history/history-screen';
-
-export default function HistoryRoute(): ReactElement {
-  return <HistoryScreen />;
-}
+export { HistoryScreen as default } from '@/features/history/history-screen';

@@ -17,7 +17,7 @@ import { useValidatedAction } from './use-validated-action';
 
 interface CalculatorScreenProps {
   /** Shown at the bottom edge while the keypad is closed. It applies the bottom inset. */
-  adBanner?: ReactNode;
+  adBanner: ReactNode;
 }
 
 export function CalculatorScreen({ adBanner }: CalculatorScreenProps): ReactElement {

@@ -1,7 +1,6 @@
 import { type TFunction } from 'i18next';
 
 import { formatSuperscript } from '@/math/expression/format-plain-text';
-import { type FieldName } from '@/math/input/calculator-inputs';
 import { MAX_TEXT_LENGTH } from '@/math/input/parse-value';
 import { type FieldErrorCode, MAX_N_MAGNITUDE, MAX_X_MAGNITUDE } from '@/math/input/validate-field';
 
@@ -10,11 +9,6 @@ const INPUT_LIMITS = {
   maxN: MAX_N_MAGNITUDE,
   maxX: `10${formatSuperscript(Math.log10(MAX_X_MAGNITUDE))}`,
 };
-
-/** Returns the field's accessible name, such as "Amplitude a". */
-export function getFieldLabel(t: TFunction, field: FieldName): string {
-  return t('calculator.fieldLabel', { title: t(`calculator.fields.${field}`), variable: field });
-}
 
 export function describeFieldError(t: TFunction, errorCode: FieldErrorCode): string {
   return t(`calculator.errors.${errorCode}`, INPUT_LIMITS);

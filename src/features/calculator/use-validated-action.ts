@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
+import { getFieldLabel } from '@/i18n/term-names';
 import { type CalculatorInputs } from '@/math/input/calculator-inputs';
 import { validateInputs } from '@/math/input/validate-inputs';
 import { calculatorInputsAtom } from '@/state/calculator-atoms';
@@ -11,7 +12,7 @@ import { playErrorHaptic } from '@/ui/haptics';
 
 import { showFieldErrorsAtom } from './editing/editing-atoms';
 import { type VisibleError, visibleErrorsAtom } from './editing/field-atoms';
-import { describeFieldError, getFieldLabel } from './field-messages';
+import { describeFieldError } from './field-messages';
 
 function announceErrors(t: TFunction, errors: VisibleError[]): void {
   const sentences = errors.map(({ field, errorCode }) =>

@@ -1,6 +1,7 @@
 import { type TFunction } from 'i18next';
 
 import { formatSpokenText } from '@/i18n/format-spoken-text';
+import { getPointKindName } from '@/i18n/term-names';
 import { buildCall, buildHighlight, buildRelation } from '@/math/expression/builders';
 import { getPrimaryForm } from '@/math/expression/display-number';
 import { type Expression } from '@/math/expression/expression';
@@ -32,14 +33,9 @@ export function getPointName(
   trigFunction: TrigFunction,
   { evaluation, notablePoints }: Trace,
 ): string | null {
-  if (evaluation.kind === 'pole') return t('explore.pointNames.pole');
-  if (notablePoints.length === 0)
-    return evaluation.kind === 'exact' ? t('explore.pointNames.standardAngle') : null;
-  const names = notablePoints.map(({ kind }) => {
-    const isLocalExtremum = (kind === 'maximum' || kind === 'minimum') && !isBounded(trigFunction);
-    return isLocalExtremum ? t(`explore.localExtremumNames.${kind}`) : t(`explore.pointNames.${kind}`);
-  });
-  return names.join(', ');
+  if (evaluation.kind === 'pole') return t('common.pointKinds.pole');
+  if (notablePoints.length === 0) return evaluation.kind === 'exact' ? t('explore.standardAngle') : null;
+  return notablePoints.map(({ kind }) => getPointKindName(t, kind, !isBounded(trigFunction))).join(', ');
 }
 
 export function formatSpokenTrace(t: TFunction, trigFunction: TrigFunction, trace: Trace): string {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatSpokenText } from '@/i18n/format-spoken-text';
+import { getFieldLabel } from '@/i18n/term-names';
 import { formatPlainText } from '@/math/expression/format-plain-text';
 import { type ParameterName } from '@/math/functions/trig-function';
 import { InlineFormula } from '@/ui/formula/inline-formula';
@@ -49,7 +50,7 @@ export const ParameterSlider = memo(function ParameterSlider({
 
   return (
     <AdjustableView
-      label={t(`explore.sliders.${name}`)}
+      label={getFieldLabel(t, name)}
       valueText={formatSpokenText(t, selectedStop.equation)}
       onAdjust={(direction) => selectStop(selectedIndex + direction)}
     >

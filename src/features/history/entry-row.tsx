@@ -89,7 +89,7 @@ export function EntryRow({
           {inputs.angleUnit === 'degrees' && (
             <View style={styles.unitChip}>
               <AppText variant="captionMedium" color="accent">
-                {t('history.degrees')}
+                {t('common.angleUnits.degrees')}
               </AppText>
             </View>
           )}

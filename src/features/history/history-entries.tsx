@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type CalculatorInputs } from '@/math/input/calculator-inputs';
 import { HISTORY_SORTS, type HistorySort } from '@/storage/history-sort';
 import { Notice } from '@/ui/notice';
+import { COLUMN_STYLE } from '@/ui/screen';
 import { SegmentedControl } from '@/ui/segmented-control';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme/metrics';
+import { SPACING } from '@/ui/theme/metrics';
 
 import { EntryList } from './entry-list';
 import { type LoadedList } from './history-list-state';
@@ -35,7 +36,7 @@ export function HistoryEntries({
 
   return (
     <>
-      <View style={[styles.column, styles.sortControl]}>
+      <View style={[COLUMN_STYLE, styles.sortControl]}>
         <SegmentedControl
           label={t('history.sortLabel')}
           options={HISTORY_SORTS.map((sort) => ({ value: sort, label: t(`history.sorts.${sort}`) }))}
@@ -51,12 +52,12 @@ export function HistoryEntries({
           onOpen={onOpen}
           onDelete={operations.deleteEntry}
           onEndReached={operations.loadNextPage}
-          contentContainerStyle={[styles.column, insetStyle]}
+          contentContainerStyle={[COLUMN_STYLE, insetStyle]}
         />
       )}
       {/* Below the list, the notice moves no row under a finger. */}
       {failedOperation && (
-        <View style={[styles.column, styles.notice, insetStyle]}>
+        <View style={[COLUMN_STYLE, styles.notice, insetStyle]}>
           <Notice
             severity="error"
             message={t(`history.failures.${failedOperation.name}`)}
@@ -69,7 +70,6 @@ export function HistoryEntries({
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: SPACING.lg },
   sortControl: { paddingBottom: SPACING.md },
   notice: { paddingTop: SPACING.md },
 });

@@ -1,6 +1,7 @@
 import { type TFunction } from 'i18next';
 
 import { formatSpokenText } from '@/i18n/format-spoken-text';
+import { getPointKindName } from '@/i18n/term-names';
 import { buildCall, buildInteger, buildList, buildRelationChain } from '@/math/expression/builders';
 import { buildValueChain, type DisplayNumber, getPrimaryForm } from '@/math/expression/display-number';
 import { type Expression } from '@/math/expression/expression';
@@ -24,10 +25,7 @@ export function formatPeriodTitle(t: TFunction, n: number): string {
 }
 
 export function formatPointKind(t: TFunction, kind: NotablePointKind, quantities: Quantities): string {
-  const isExtremum = kind === 'maximum' || kind === 'minimum';
-  return isExtremum && quantities[kind]?.isLocal
-    ? t(`result.localExtrema.${kind}`)
-    : t(`result.pointKinds.${kind}`);
+  return getPointKindName(t, kind, quantities.maximum?.isLocal ?? false);
 }
 
 export function formatUsedValue(

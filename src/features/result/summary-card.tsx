@@ -60,7 +60,7 @@ function UsedValueChip({ usedValue }: { usedValue: UsedValue }): ReactElement {
       <InlineFormula
         expression={usedValue.equation}
         color="onHero"
-        numberOfLines={undefined}
+        numberOfLines={0}
         style={styles.chipFormula}
       />
       {usedValue.isDefault && (
@@ -82,7 +82,7 @@ export function SummaryCard({ solution }: { solution: Solution }): ReactElement 
       <View style={styles.header}>
         <Formula expression={equation} size="medium" color="onHero" />
         <AppText variant="captionMedium" color="onHero">
-          {t(`result.angleUnits.${trigFunction.angleUnit}`)}
+          {t(`common.angleUnits.${trigFunction.angleUnit}`)}
         </AppText>
       </View>
       <View testID="answer" style={styles.answer}>

@@ -14,17 +14,7 @@ export const calculator = {
   },
   modes: { x: 'x value', step: 'Periodic step n' },
   shiftForms: { expanded: 'b x plus c', factored: 'b times the sum of x and c' },
-  angleUnits: { radians: 'Radians', degrees: 'Degrees' },
   angleUnitSymbols: { radians: 'rad', degrees: 'deg' },
-  fields: {
-    a: 'Amplitude',
-    b: 'Frequency',
-    c: 'Phase',
-    d: 'Vertical shift',
-    x: 'Value',
-    n: 'Step',
-  },
-  fieldLabel: '{{title}} {{variable}}',
   errorAnnouncement: '{{label}}: {{message}}.',
   errors: {
     tooLong: 'Use at most {{maxLength}} characters',

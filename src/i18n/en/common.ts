@@ -9,6 +9,11 @@ export const common = {
   tryAgain: 'Try again',
   undefinedAtPole: 'undefined (pole)',
   scrollFormula: 'Swipe for more',
+  angleUnits: { radians: 'Radians', degrees: 'Degrees' },
+  fields: { a: 'Amplitude', b: 'Frequency', c: 'Phase', d: 'Vertical shift', x: 'Value', n: 'Step' },
+  fieldLabel: '{{title}} {{variable}}',
+  pointKinds: { zero: 'Zero', maximum: 'Maximum', minimum: 'Minimum', pole: 'Pole' },
+  localExtrema: { maximum: 'Local maximum', minimum: 'Local minimum' },
   functionNames: {
     sin: 'sine',
     cos: 'cosine',

@@ -14,15 +14,7 @@ export const explore = {
   circleDescription:
     'Unit circle. It shows the angle of the point on the graph, and its {{fn}} as a segment.',
   isUndefined: 'is undefined',
-  sliders: { a: 'Amplitude a', b: 'Frequency b', c: 'Phase c', d: 'Vertical shift d' },
-  pointNames: {
-    zero: 'Zero',
-    maximum: 'Maximum',
-    minimum: 'Minimum',
-    pole: 'Pole',
-    standardAngle: 'Standard angle',
-  },
-  localExtremumNames: { maximum: 'Local maximum', minimum: 'Local minimum' },
+  standardAngle: 'Standard angle',
   changes: {
     tall: 'tall',
     steep: 'steep',

@@ -4,7 +4,6 @@ export const history = {
   sortLabel: 'Sort order',
   sorts: { newest: 'Newest', oldest: 'Oldest', function: 'Function' },
   today: 'Today',
-  degrees: 'Degrees',
   entryHint: 'Opens the result',
   unreadable: { title: 'This entry can’t be read', description: 'Swipe left to delete it.' },
   delete: 'Delete',

@@ -17,15 +17,7 @@ export const result = {
   },
   headings: { keyPoints: 'Key points to sketch it', circle: 'Unit circle', videos: 'Video tutorials' },
   defaultMark: 'default',
-  angleUnits: { radians: 'Radians', degrees: 'Degrees' },
   periodNumber: 'Period n = {{n}}',
-  pointKinds: {
-    zero: 'Zero',
-    maximum: 'Maximum',
-    minimum: 'Minimum',
-    pole: 'Pole',
-  },
-  localExtrema: { maximum: 'Local maximum', minimum: 'Local minimum' },
   quantities: {
     domain: 'Domain',
     range: 'Range',

@@ -28,8 +28,6 @@ interface FormulaProps {
   leadingOperator?: RelationOperator;
   size?: FormulaSize;
   color?: ColorName;
-  /** Color of `highlight` nodes. */
-  highlightColor?: ColorName;
   /** Available width in points. The default is `useCardContentWidth()`. */
   maxWidth?: number;
   /** Shrinks instead of breaking into lines. */
@@ -57,7 +55,6 @@ export const Formula = memo(function Formula({
   leadingOperator,
   size = 'body',
   color = 'text',
-  highlightColor = 'accent',
   maxWidth,
   isSingleLine = false,
   isAxisCentered = true,
@@ -75,7 +72,7 @@ export const Formula = memo(function Formula({
     isSingleLine,
   };
   const { fontSize, lines, indent, isOverflowing } = fitFormula(expression, constraints, leadingOperator);
-  const appearance = { fontSize, color: colors[color], highlightColor: colors[highlightColor] };
+  const appearance = { fontSize, color: colors[color], highlightColor: colors.accent };
 
   const formula = (
     <View accessible role="math" aria-label={formatSpokenText(t, expression, leadingOperator)}>

@@ -15,7 +15,7 @@ import { GLYPH_ASCENT, LINE_ASCENT, LINE_HEIGHT, RULE_THICKNESS } from './font-m
 import { MathText } from './math-text';
 import { buildDelimiterPath, buildRadicalPath } from './symbol-paths';
 
-export interface FormulaAppearance {
+interface FormulaAppearance {
   /** Points per em, including the system's font scale. */
   fontSize: number;
   color: string;

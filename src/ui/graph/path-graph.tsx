@@ -9,7 +9,7 @@ import { GraphOverlay } from './graph-overlay';
 import { CURVE_STROKE_WIDTH } from './plot-style';
 import { useColors } from '../theme/theme-context';
 
-export function CurvePath({ branches }: { branches: Polyline[] }): ReactElement {
+function CurvePath({ branches }: { branches: Polyline[] }): ReactElement {
   return (
     <Path
       testID="curve"

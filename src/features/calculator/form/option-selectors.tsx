@@ -45,7 +45,7 @@ export function OptionSelectors(): ReactElement {
       />
       <SegmentedControl
         label={t('calculator.selectors.angleUnit')}
-        options={ANGLE_UNITS.map((value) => ({ value, label: t(`calculator.angleUnits.${value}`) }))}
+        options={ANGLE_UNITS.map((value) => ({ value, label: t(`common.angleUnits.${value}`) }))}
         selectedValue={selectedAngleUnit}
         onSelect={selectAngleUnit}
         style={selectorStyle}

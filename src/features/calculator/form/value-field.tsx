@@ -3,6 +3,7 @@ import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getFieldLabel } from '@/i18n/term-names';
 import { SYMBOLS } from '@/math/expression/symbols';
 import { DEFAULT_TEXTS, type FieldName } from '@/math/input/calculator-inputs';
 import { fieldErrorsAtom } from '@/state/calculator-atoms';
@@ -16,7 +17,7 @@ import { FieldInput } from './field-input';
 import { FIELD_PADDING } from './field-metrics';
 import { activateFieldAtom } from '../editing/editing-atoms';
 import { activeFieldAtom, ANGLE_FIELDS, angleUnitAtom } from '../editing/field-atoms';
-import { describeFieldError, getFieldLabel } from '../field-messages';
+import { describeFieldError } from '../field-messages';
 
 function getLabelColor(isActive: boolean, isInvalid: boolean): ColorName {
   if (isInvalid) return 'error';
@@ -34,14 +35,14 @@ export function ValueField({ field }: { field: FieldName }): ReactElement {
   const isInvalid = errorCode !== undefined;
   const errorMessage = errorCode && describeFieldError(t, errorCode);
   const hasUnit = ANGLE_FIELDS.includes(field);
-  const unitName = hasUnit ? t(`calculator.angleUnits.${angleUnit}`) : undefined;
+  const unitName = hasUnit ? t(`common.angleUnits.${angleUnit}`) : undefined;
   const labelColor = getLabelColor(isActive, isInvalid);
 
   return (
     <>
       <FieldFrame isActive={isActive} isInvalid={isInvalid} onPress={() => activateField(field)}>
         <AppText aria-hidden variant="captionMedium" color={labelColor} style={styles.label}>
-          {t(`calculator.fields.${field}`)}{' '}
+          {t(`common.fields.${field}`)}{' '}
           <InlineFormula expression={SYMBOLS[field]} size="caption" color={labelColor} />
         </AppText>
         <View style={styles.valueRow}>
