@@ -6,6 +6,8 @@ import type { Proof, ProofLine } from '@/math/solution/proofs/proof';
 import type { Step } from '@/math/solution/steps/step';
 import type { TextValues } from '@/math/solution/text-values';
 
+import { capitalizeText } from './capitalize-text';
+
 export const QUADRANT_NUMERALS: Record<Quadrant, string> = { 1: 'I', 2: 'II', 3: 'III', 4: 'IV' };
 
 type InterpolationValues = Record<keyof TextValues | 'capitalizedFn', string>;
@@ -17,7 +19,7 @@ function formatTextValues(
   const functionName = fn ? t(`common.functionNames.${fn}`) : '';
   return {
     fn: functionName,
-    capitalizedFn: functionName.charAt(0).toUpperCase() + functionName.slice(1),
+    capitalizedFn: capitalizeText(functionName),
     quadrant: quadrant ? QUADRANT_NUMERALS[quadrant] : '',
     formula: formula ? formatPlainText(formula) : '',
     poles: poles ? formatPlainText(poles) : '',

@@ -1,5 +1,6 @@
 import { type TFunction } from 'i18next';
 
+import { capitalizeText } from '@/i18n/capitalize-text';
 import { createDisplayNumber, type DisplayNumber } from '@/math/expression/display-number';
 import { getBasePeriod, getPeriod, getPhaseShift, type TrigFunction } from '@/math/functions/trig-function';
 import { PiPolynomial } from '@/math/numbers/pi-polynomial';
@@ -51,5 +52,5 @@ export function describeChanges(t: TFunction, trigFunction: TrigFunction): strin
     const distance = formatNumber(t, createDisplayNumber(d.abs(), 'radians', notations.d));
     sentences.push(t(d.getSign() > 0 ? 'explore.changes.up' : 'explore.changes.down', { distance }));
   }
-  return sentences.map((sentence) => sentence.charAt(0).toUpperCase() + sentence.slice(1)).join(' ');
+  return sentences.map(capitalizeText).join(' ');
 }

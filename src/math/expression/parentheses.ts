@@ -1,7 +1,7 @@
 import type { Expression } from './expression';
 
 /** The position of an operand in its parent. The inline positions are the sides of a `/` on one line. */
-export type OperandPosition =
+type OperandPosition =
   'afterSign' | 'firstFactor' | 'laterFactor' | 'base' | 'inlineNumerator' | 'inlineDenominator';
 
 interface PositionRule {

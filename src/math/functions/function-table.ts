@@ -12,7 +12,7 @@ export interface AngleFamily {
   spacingDegrees: number;
 }
 
-export interface FunctionDefinition {
+interface FunctionDefinition {
   /** The function's value is numerator/denominator. */
   numerator: TriangleSide;
   denominator: TriangleSide;

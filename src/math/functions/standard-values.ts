@@ -11,7 +11,7 @@ import { approximateSum } from '../numbers/approximation';
 import { PiPolynomial } from '../numbers/pi-polynomial';
 
 /** The value coefficient·√radicand. */
-export interface StandardValue {
+interface StandardValue {
   coefficient: PiPolynomial;
   radicand: 1 | 2 | 3;
 }

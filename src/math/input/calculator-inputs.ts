@@ -9,6 +9,8 @@ export type CalculationMode = (typeof CALCULATION_MODES)[number];
 /** The text of field `name` is the property `${name}Text` of `CalculatorInputs`. */
 export type FieldName = ParameterName | 'x' | 'n';
 
+export const FIELD_BY_MODE = { x: 'x', step: 'n' } as const satisfies Record<CalculationMode, FieldName>;
+
 /** The state of the calculator form. An empty text selects the field's default. */
 export interface CalculatorInputs {
   fn: FunctionName;

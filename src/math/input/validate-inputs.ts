@@ -1,4 +1,4 @@
-import type { CalculatorInputs, FieldName } from './calculator-inputs';
+import { type CalculatorInputs, type FieldName, FIELD_BY_MODE } from './calculator-inputs';
 import { type FieldErrorCode, type FieldResult, isBlankText, validateField } from './validate-field';
 import type { Notation } from '../expression/number-builders';
 import type { TrigFunction } from '../functions/trig-function';
@@ -30,9 +30,9 @@ interface ValidationFailure {
   errors: FieldErrors;
 }
 
-export type ParameterValidation = { isValid: true; trigFunction: TrigFunction } | ValidationFailure;
+type ParameterValidation = { isValid: true; trigFunction: TrigFunction } | ValidationFailure;
 
-export type InputValidation = { isValid: true; inputs: ValidatedInputs } | ValidationFailure;
+type InputValidation = { isValid: true; inputs: ValidatedInputs } | ValidationFailure;
 
 function collectErrors(results: Partial<Record<FieldName, FieldResult>>): FieldErrors {
   return Object.fromEntries(
@@ -61,7 +61,7 @@ export function validateParameters(
 
 /** Validates the fields of the current mode, and reports every invalid one. */
 export function validateInputs(inputs: CalculatorInputs): InputValidation {
-  const modeField = inputs.mode === 'x' ? 'x' : 'n';
+  const modeField = FIELD_BY_MODE[inputs.mode];
   const parameters = validateParameters(inputs);
   const modeValue = validateField(modeField, inputs[`${modeField}Text`], inputs.angleUnit);
   if (!parameters.isValid || !modeValue.isValid) {

@@ -26,7 +26,7 @@ export interface SolvedFamily {
   normalized: PeriodicFamily;
 }
 
-export interface FamilyMember {
+interface FamilyMember {
   index: bigint;
   position: Position;
 }

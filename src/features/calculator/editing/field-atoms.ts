@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 
-import { type FieldName } from '@/math/input/calculator-inputs';
+import { type FieldName, FIELD_BY_MODE } from '@/math/input/calculator-inputs';
 import { type FieldErrorCode } from '@/math/input/validate-field';
 import { type AngleUnit } from '@/math/numbers/angle-unit';
 import {
@@ -19,7 +19,7 @@ export const modeAtom = atom((get) => get(calculatorInputsAtom).mode);
 export const shiftFormAtom = atom((get) => get(calculatorInputsAtom).shiftForm);
 export const angleUnitAtom = atom((get) => get(calculatorInputsAtom).angleUnit);
 
-const modeFieldAtom = atom<FieldName>((get) => (get(modeAtom) === 'x' ? 'x' : 'n'));
+const modeFieldAtom = atom<FieldName>((get) => FIELD_BY_MODE[get(modeAtom)]);
 
 /** The visible fields, in reading order. */
 export const fieldRowsAtom = atom<FieldName[][]>((get) => {

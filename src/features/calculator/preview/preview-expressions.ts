@@ -3,7 +3,7 @@ import { type Expression } from '@/math/expression/expression';
 import { buildAngle, buildExact } from '@/math/expression/number-builders';
 import { SYMBOLS } from '@/math/expression/symbols';
 import { buildFunctionBody, buildFunctionTemplate, F_OF_X } from '@/math/functions/function-expression';
-import { type CalculatorInputs } from '@/math/input/calculator-inputs';
+import { type CalculatorInputs, FIELD_BY_MODE } from '@/math/input/calculator-inputs';
 import { isBlankText, validateField } from '@/math/input/validate-field';
 import { validateParameters } from '@/math/input/validate-inputs';
 
@@ -19,7 +19,7 @@ export function buildFunctionPreview(inputs: CalculatorInputs, areOptionsOpen: b
 
 /** Builds `x = …` or `n = …`. Returns null while that field is blank or invalid. */
 export function buildModeValuePreview(inputs: CalculatorInputs): Expression | null {
-  const field = inputs.mode === 'x' ? 'x' : 'n';
+  const field = FIELD_BY_MODE[inputs.mode];
   const text = inputs[`${field}Text`];
   const result = validateField(field, text, inputs.angleUnit);
   if (isBlankText(text) || !result.isValid) return null;

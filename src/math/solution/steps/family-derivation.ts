@@ -9,7 +9,7 @@ import { buildFamilyTerm } from '../display-family';
 import type { PeriodicFamily, SolvedFamily } from '../periodic-family';
 import type { SolutionContext } from '../solution-context';
 
-export interface FamilyDerivation {
+interface FamilyDerivation {
   /** The condition on θ. */
   rule: Expression;
   lines: Expression[];
