@@ -34,6 +34,15 @@ for (const name of ['pole', 'step', 'longest-step']) {
   });
 }
 
+for (const fn of ['sin', 'tan', 'csc', 'sec', 'cot']) {
+  test(`result unit circle: ${fn}`, async ({ page }) => {
+    await openResult(page, { fn, xText: '2π/3' });
+    await scrollToHeading(page, HEADINGS.circle);
+
+    await saveScreenshot(page, `result-circle-${fn}`);
+  });
+}
+
 test('result that was not saved', async ({ page }) => {
   await page.goto('/?storage=save-fails');
   await pressCalculate(page);

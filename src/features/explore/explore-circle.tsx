@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { type TrigFunction } from '@/math/functions/trig-function';
 import { type CircleSpacing, layoutCircleFrame } from '@/math/plot/circle-layout';
+import { HANDLE_RADIUS } from '@/ui/graph/plot-markers';
 import { useCanvas } from '@/ui/graph/use-canvas';
 import { useMeasuredSize } from '@/ui/graph/use-measured-size';
 import { CircleFigure, type CircleFigureProps } from '@/ui/unit-circle/circle-figure';
@@ -14,7 +15,11 @@ import { createCircleGesture } from './gestures';
 
 const ESTIMATED_SIZE = { width: 270, height: 180 };
 const MIN_SIZE = 64;
-const CIRCLE_SPACING: CircleSpacing = { margin: { width: 16, height: 16 }, maxValue: 1.45 };
+const CIRCLE_SPACING: CircleSpacing = {
+  margin: { width: HANDLE_RADIUS, height: HANDLE_RADIUS },
+  minValue: -1.2,
+  maxValue: 1.2,
+};
 
 function TracedCircleFigure(figureProps: Omit<CircleFigureProps, 'evaluation'>): ReactElement {
   return <CircleFigure {...figureProps} evaluation={useExploreValue('trace').evaluation} />;

@@ -23,8 +23,10 @@ const LABEL_GAP = 6;
 const MIN_Y_LABEL_WIDTH = 20;
 const EDGE_MARGIN = 4;
 const RIGHT_MARGIN = 12;
-/** Leaves room for a marker on the edge of the plot. */
+/** Fits a marker on the edge of the plot. */
 const MARKER_MARGIN = 8;
+
+const MAX_Y_DIVISION_COUNT = 10;
 
 const NO_TICKS: AxisTicks = { ticks: [], origin: null };
 
@@ -61,7 +63,7 @@ export function layoutAxes({ size, measureText }: Canvas, options: AxesOptions):
           scale: getYTickScale(trigFunction),
           namedOrigin: { value: trigFunction.d, symbol: ORIGIN_SYMBOLS.y },
           axisLength: height,
-          minSpacing: MIN_Y_TICK_SPACING,
+          minSpacing: Math.max(MIN_Y_TICK_SPACING, height / MAX_Y_DIVISION_COUNT),
           getLabelSpacing: () => labelHeight,
         })
       : NO_TICKS;
@@ -94,7 +96,7 @@ export function layoutAxes({ size, measureText }: Canvas, options: AxesOptions):
     const center = { x: left - MARKER_MARGIN - textSize.width / 2, y: projectY(viewport, plotRect, offset) };
     return { text, rect: createCenteredRect(center, textSize) };
   });
-  const clearYLabels = yLabels.filter(
+  const nonOverlappingYLabels = yLabels.filter(
     ({ rect }) => !xLabels.some((label) => intersectsRect(rect, label.rect)),
   );
   const labelBounds = createInsetRect(size, EDGE_MARGIN);
@@ -105,7 +107,7 @@ export function layoutAxes({ size, measureText }: Canvas, options: AxesOptions):
     plotRect,
     gridXs: xAxis.ticks.map(({ offset }) => projectX(viewport, plotRect, offset)),
     gridYs: yAxis.ticks.map(({ offset }) => projectY(viewport, plotRect, offset)),
-    labels: [...xLabels, ...clearYLabels].filter(({ rect }) => containsRect(labelBounds, rect)),
+    labels: [...xLabels, ...nonOverlappingYLabels].filter(({ rect }) => containsRect(labelBounds, rect)),
     origins: { x: xAxis.origin, y: yAxis.origin },
   };
 }

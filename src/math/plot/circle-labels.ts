@@ -7,16 +7,17 @@ import {
   intersectsRect,
   movePoint,
   type Point,
+  type Rect,
 } from './geometry';
-import { MARKER_RADIUS } from './graph-layout';
 import {
   type Canvas,
   formatCoordinates,
   formatShortNumber,
   formatShortRelation,
   type Label,
+  type LabelConstraints,
   type LabelRequest,
-  placeLabel,
+  findLabelRect,
 } from './label';
 import { createDisplayNumber, type DisplayNumber } from '../expression/display-number';
 import { formatPlainText } from '../expression/format-plain-text';
@@ -27,15 +28,16 @@ import { createBaseFunction } from '../functions/trig-function';
 import { type AngleUnit, QUARTER_TURN } from '../numbers/angle-unit';
 
 // In pixels.
+const LABEL_PADDING = 2;
 const AXIS_LABEL_GAP = 14;
-const COORDINATE_GAPS = [12, 20, 30];
-const ANGLE_GAPS = [3, 8, 14, 22];
-const SEGMENT_GAPS = [6, 12, 20, 32, 44];
+const COORDINATE_GAPS = [12, 20, 30, 44];
+const ANGLE_GAPS = [3, 8, 14, 22, 30];
+const SEGMENT_GAPS = [4, 9, 14];
 const CORNER_GAPS = [6, 30, 54];
 
 const QUARTER_TURN_INDICES = [0, 1, 2, 3];
 
-/** A label for which there is no room is null or absent. */
+/** A label that does not fit is null or absent. */
 export interface CircleLabels {
   coordinates: Label | null;
   angle: Label | null;
@@ -47,6 +49,8 @@ interface CircleLabelOptions {
   reduction: AngleReduction;
   angleUnit: AngleUnit;
   showsCoordinates: boolean;
+  /** The distance in pixels that labels keep from the point. */
+  pointClearance: number;
   measureText: Canvas['measureText'];
 }
 
@@ -78,6 +82,13 @@ function getOutwardRadians(anchor: Point, segmentRadians: number, triangle: Poin
   return side > 0 ? normalRadians + Math.PI : normalRadians;
 }
 
+/** Returns the part of the frame's bounds on one side of the x-axis. */
+function getHalfBounds({ bounds, center }: CircleFrame, half: 'upper' | 'lower'): Rect {
+  const top = half === 'upper' ? bounds.y : center.y + LABEL_PADDING;
+  const bottom = half === 'upper' ? center.y - LABEL_PADDING : bounds.y + bounds.height;
+  return { ...bounds, y: top, height: bottom - top };
+}
+
 function listAxisLabels(
   { center, radius }: CircleFrame,
   { angleUnit, measureText }: CircleLabelOptions,
@@ -90,7 +101,7 @@ function listAxisLabels(
   });
 }
 
-/** Places the labels in the order of their importance, so that none covers another or the point. */
+/** Positions the labels in the order of their importance, so that none covers another or the point. */
 export function layoutCircleLabels(
   frame: CircleFrame,
   figure: AngleFigure,
@@ -98,26 +109,36 @@ export function layoutCircleLabels(
 ): CircleLabels {
   const { fn, bounds, center } = frame;
   const { point, segment } = figure;
-  const { reduction, angleUnit, showsCoordinates, measureText } = options;
+  const { reduction, angleUnit, showsCoordinates, pointClearance, measureText } = options;
   const { reducedAngle, reducedRadians } = reduction;
-  const obstacles = [createBoundingSquare(point, MARKER_RADIUS)];
-  const strokes = [
+  const obstacles = [createBoundingSquare(point, pointClearance)];
+  const innerStrokes = [
     ...frame.lines,
-    frame.outline,
     [center, point],
     figure.arc,
     figure.guide,
     segment ? [segment.start, segment.end] : [],
   ];
+  const allStrokes = [...innerStrokes, frame.outline];
 
-  function addLabel(text: string, request: Omit<LabelRequest, 'size'>): Label | null {
+  /** By default a label may cross the circle, which keeps it beside the part that it names. */
+  function addLabel(
+    text: string,
+    request: Omit<LabelRequest, 'size'>,
+    overrides?: Partial<LabelConstraints>,
+  ): Label | null {
     const { width, height } = measureText(text);
-    const rect = placeLabel(
-      { ...request, size: { width: width + 4, height } },
-      { bounds, obstacles, strokes },
+    const rect = findLabelRect(
+      { ...request, size: { width: width + 2 * LABEL_PADDING, height } },
+      { bounds, obstacles, strokes: innerStrokes, ...overrides },
     );
     if (rect) obstacles.push(rect);
     return rect && { text, rect };
+  }
+
+  function addCoordinatesLabel(): Label | null {
+    const request = { anchor: point, radians: reducedRadians, gaps: COORDINATE_GAPS };
+    return addLabel(formatPointLabel(reduction, angleUnit), request, { strokes: allStrokes });
   }
 
   /** A short angle with π or ° is beside its arc. Any other is named in a corner, as `θ = 2.5`. */
@@ -126,17 +147,14 @@ export function layoutCircleLabels(
     const { text, isExact } = formatShortNumber(angle);
     if (isExact && (angleUnit === 'degrees' || reducedAngle.isPiMultiple())) {
       const radians = reducedRadians / 2;
-      return addLabel(text, {
-        anchor: movePoint(center, radians, figure.arcRadius),
-        radians,
-        gaps: ANGLE_GAPS,
+      const request = { anchor: movePoint(center, radians, figure.arcRadius), radians, gaps: ANGLE_GAPS };
+      const arcLabel = addLabel(text, request, {
+        bounds: getHalfBounds(frame, radians < 0 ? 'lower' : 'upper'),
       });
+      if (arcLabel) return arcLabel;
     }
-    return addLabel(formatShortRelation('θ', angle), {
-      anchor: bounds,
-      radians: -Math.PI / 12,
-      gaps: CORNER_GAPS,
-    });
+    const cornerRequest = { anchor: bounds, radians: -Math.PI / 12, gaps: CORNER_GAPS };
+    return addLabel(formatShortRelation('θ', angle), cornerRequest, { strokes: allStrokes });
   }
 
   function addSegmentLabel({ start, end, radians }: NonNullable<AngleFigure['segment']>): Label | null {
@@ -148,20 +166,14 @@ export function layoutCircleLabels(
     });
   }
 
-  const coordinates = showsCoordinates
-    ? addLabel(formatPointLabel(reduction, angleUnit), {
-        anchor: point,
-        radians: reducedRadians,
-        gaps: COORDINATE_GAPS,
-      })
-    : null;
-  const angle = addAngleLabel();
   const segmentLabel = segment && addSegmentLabel(segment);
+  const coordinates = showsCoordinates ? addCoordinatesLabel() : null;
+  const angle = addAngleLabel();
   const axes = listAxisLabels(frame, options).filter(
     ({ rect }) =>
       containsRect(bounds, rect) &&
       !obstacles.some((obstacle) => intersectsRect(rect, obstacle)) &&
-      !strokes.some((stroke) => intersectsPolyline(rect, stroke)),
+      !allStrokes.some((stroke) => intersectsPolyline(rect, stroke)),
   );
   return { coordinates, angle, segment: segmentLabel, axes };
 }

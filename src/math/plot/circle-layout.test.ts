@@ -2,14 +2,14 @@ import * as fc from 'fast-check';
 
 import { layoutCircleLabels } from './circle-labels';
 import { layoutAngleFigure, layoutCircleFrame } from './circle-layout';
-import { createBoundingSquare } from './geometry';
+import { createBoundingSquare, getRectCenter } from './geometry';
 import { MARKER_RADIUS } from './graph-layout';
 import { anyInputs, assertForAll } from '../../../test/reference/arbitraries';
 import { createTestCanvas, listLabelCollisions } from '../../../test/reference/plot-checks';
 import { parseInputs } from '../../../test/reference/solve';
 import { evaluateFunction } from '../functions/evaluate-function';
 
-const SPACING = { margin: { width: 56, height: 38 }, maxValue: 2.05 };
+const SPACING = { margin: { width: 56, height: 38 }, minValue: -2.05, maxValue: 2.05 };
 const SQRT3 = Math.sqrt(3);
 
 const anyCircle = fc.tuple(anyInputs, fc.constantFrom(272, 342, 592));
@@ -25,7 +25,13 @@ function layoutInputs(inputs, width = 342) {
   return {
     frame,
     figure,
-    labels: layoutCircleLabels(frame, figure, { reduction, angleUnit, showsCoordinates: true, measureText }),
+    labels: layoutCircleLabels(frame, figure, {
+      reduction,
+      angleUnit,
+      showsCoordinates: true,
+      pointClearance: MARKER_RADIUS,
+      measureText,
+    }),
   };
 }
 
@@ -48,6 +54,38 @@ test.each([
   ]);
 
   expect(coordinates).toEqual(expectedCoordinates.map((coordinate) => expect.closeTo(coordinate, 9)));
+});
+
+test.each(['tan', 'csc', 'sec', 'cot'])('does not shrink the circle of %s for a short segment', (fn) => {
+  const spacing = { ...SPACING, minValue: 0, maxValue: 1.2 };
+
+  expect(layoutCircleFrame({ width: 342, height: 272 }, fn, spacing).radius).toBe(272 / 2 - 38);
+});
+
+test('moves the circle down for a long upward segment', () => {
+  const spacing = { ...SPACING, minValue: 0, maxValue: 2 };
+
+  const { center, radius } = layoutCircleFrame({ width: 342, height: 328 }, 'csc', spacing);
+
+  expect(center.y + radius).toBeCloseTo(328 - 38);
+});
+
+test.each(['π/6', 'π/4', 'π/3', '2π/3', '5π/4'])('labels the sine at %s beside its segment', (xText) => {
+  const { figure, labels } = layoutInputs({ xText });
+
+  const { x, width } = labels.segment.rect;
+  const gap = Math.abs(x + width / 2 - figure.segment.start.x) - width / 2;
+
+  expect(gap).toBeLessThan(15);
+});
+
+test.each([
+  ['π/3', 1],
+  ['−π/6', -1],
+])('labels the angle %s on the side of the x-axis that has its arc', (xText, expectedSign) => {
+  const { frame, labels } = layoutInputs({ xText }, 272);
+
+  expect(Math.sign(frame.center.y - getRectCenter(labels.angle.rect).y)).toBe(expectedSign);
 });
 
 test('clips a long segment at the edge', () => {
@@ -78,7 +116,7 @@ test('labels the point with its cosine and sine', () => {
   expect(layoutInputs({ aText: '5', xText: '−π/6' }).labels.coordinates.text).toBe('(√3/2, −1/2)');
 });
 
-test('finds room for the angle and the coordinates', () => {
+test('always labels the angle and the coordinates', () => {
   assertForAll(anyCircle, 500, (parameters) => {
     const { angle, coordinates } = layoutInputs(...parameters).labels;
 

@@ -3,7 +3,6 @@ import {
   clipSegmentEnd,
   containsPoint,
   createInsetRect,
-  getRectCenter,
   movePoint,
   type Point,
   type Polyline,
@@ -32,19 +31,21 @@ const SEGMENT_TABLE: Record<FunctionName, SegmentDefinition> = {
 const AXIS_RADIANS = { x: 0, y: Math.PI / 2 };
 const STANDARD_DEGREES = [0, 90, 180, 270].flatMap((axis) => [axis, axis + 30, axis + 45, axis + 60]);
 const ARC_STEP_RADIANS = Math.PI / 24;
-const ARC_RADIUS_RATIO = 0.28;
+const ARC_RADIUS_RATIO = 0.2;
 
 // In pixels.
 export const STANDARD_POINT_RADIUS = 2;
 const EDGE_MARGIN = 4;
 const AXIS_OVERHANG = 10;
+const SEGMENT_END_MARGIN = 10;
 /** Longer than any canvas. */
 const UNBOUNDED_LENGTH = 10_000;
 
 export interface CircleSpacing {
-  /** The least space around the circle, in pixels. */
+  /** The minimum space around the circle, in pixels. */
   margin: Size;
-  /** The largest value, in radii, whose segment is drawn in full. */
+  /** The values from `minValue` ≤ 0 to `maxValue` ≥ 0, in radii, have a segment that is not clipped. */
+  minValue: number;
   maxValue: number;
 }
 
@@ -91,32 +92,46 @@ function getSegmentStart(fn: FunctionName, center: Point, radius: number, cosine
   return { x: center.x + radius * x, y: center.y - radius * y };
 }
 
-export function needsTallFrame(fn: FunctionName): boolean {
-  return FUNCTION_TABLE[fn].range !== 'bounded' && SEGMENT_TABLE[fn].axis === 'y';
+export function hasVerticalSegment(fn: FunctionName): boolean {
+  return SEGMENT_TABLE[fn].axis === 'y';
 }
 
-export function layoutCircleFrame(
+/** Returns the largest circle that fits `size` together with its margin and its longest segments. */
+function fitCircle(
   size: Size,
   fn: FunctionName,
-  { margin, maxValue }: CircleSpacing,
-): CircleFrame {
+  { margin, minValue, maxValue }: CircleSpacing,
+): Pick<CircleFrame, 'center' | 'radius'> {
+  const canvasCenter = { x: size.width / 2, y: size.height / 2 };
+  const maxRadius = Math.min(size.width / 2 - margin.width, size.height / 2 - margin.height);
+  if (FUNCTION_TABLE[fn].range === 'bounded') return { center: canvasCenter, radius: maxRadius };
+
+  const dimension = hasVerticalSegment(fn) ? 'height' : 'width';
+  const oneSidedRadius =
+    (size[dimension] - margin[dimension] - SEGMENT_END_MARGIN) / (1 + Math.max(maxValue, -minValue));
+  const twoSidedRadius = (size[dimension] - 2 * SEGMENT_END_MARGIN) / (maxValue - minValue);
+  const radius = Math.min(maxRadius, oneSidedRadius, twoSidedRadius);
+  const getExtent = (value: number): number =>
+    Math.max(radius + margin[dimension], radius * Math.abs(value) + SEGMENT_END_MARGIN);
+  const centerOffset = (getExtent(minValue) - getExtent(maxValue)) / 2;
+  return { center: movePoint(canvasCenter, AXIS_RADIANS[SEGMENT_TABLE[fn].axis], centerOffset), radius };
+}
+
+export function layoutCircleFrame(size: Size, fn: FunctionName, spacing: CircleSpacing): CircleFrame {
   const bounds = createInsetRect(size, EDGE_MARGIN);
-  const center = getRectCenter(bounds);
-  const { axis } = SEGMENT_TABLE[fn];
-  const isUnbounded = FUNCTION_TABLE[fn].range !== 'bounded';
-  const segmentSpace = (axis === 'x' ? bounds.width : bounds.height) / 2;
-  const radius = Math.min(
-    size.width / 2 - margin.width,
-    size.height / 2 - margin.height,
-    isUnbounded ? segmentSpace / maxValue : Infinity,
-  );
+  const { center, radius } = fitCircle(size, fn, spacing);
+  const axisHalfLength = radius + AXIS_OVERHANG;
   const lines = Object.values(AXIS_RADIANS).map((radians) =>
-    createLine(center, radians, radius + AXIS_OVERHANG, bounds),
+    createLine(center, radians, axisHalfLength, bounds),
   );
-  if (isUnbounded) {
-    lines.push(
-      createLine(getSegmentStart(fn, center, radius, 1), AXIS_RADIANS[axis], UNBOUNDED_LENGTH, bounds),
-    );
+  if (FUNCTION_TABLE[fn].range !== 'bounded') {
+    const start = getSegmentStart(fn, center, radius, 1);
+    const radians = AXIS_RADIANS[SEGMENT_TABLE[fn].axis];
+    const endDistances = [
+      spacing.minValue < -1 ? -UNBOUNDED_LENGTH : -axisHalfLength,
+      spacing.maxValue > 1 ? UNBOUNDED_LENGTH : axisHalfLength,
+    ];
+    lines.push(endDistances.map((distance) => clampPoint(movePoint(start, radians, distance), bounds)));
   }
   const standardPoints = STANDARD_DEGREES.map((degrees) =>
     movePoint(center, (degrees * Math.PI) / 180, radius),

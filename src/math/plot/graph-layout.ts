@@ -16,7 +16,7 @@ import type { Interval } from '../solution/solution';
 export const DOT_RADIUS = 5;
 export const MARKER_RADIUS = 8;
 
-/** With a narrower period in pixels, dots, poles and a dotted curve would merge into a texture. */
+/** With a narrower period in pixels, dots, poles and a dotted curve would overlap. */
 const MIN_DETAILED_PERIOD_WIDTH = 20;
 
 export interface Marker {
@@ -54,7 +54,7 @@ function projectExactPoint({ viewport, plotRect }: AxesLayout, x: PiPolynomial, 
   };
 }
 
-function hasRoomForDetail(trigFunction: TrigFunction, { viewport, plotRect }: AxesLayout): boolean {
+function isDetailLegible(trigFunction: TrigFunction, { viewport, plotRect }: AxesLayout): boolean {
   return plotRect.width / countPeriods(trigFunction, viewport.x) >= MIN_DETAILED_PERIOD_WIDTH;
 }
 
@@ -67,7 +67,7 @@ function layoutNotablePoints(
     start: getValueAtOffset(viewport.x, -viewport.x.span / 2),
     end: getValueAtOffset(viewport.x, viewport.x.span / 2),
   };
-  const notablePoints = hasRoomForDetail(trigFunction, axes) ? listNotablePoints(trigFunction, interval) : [];
+  const notablePoints = isDetailLegible(trigFunction, axes) ? listNotablePoints(trigFunction, interval) : [];
   const points = notablePoints.map(({ kind, position, y }) => ({
     kind,
     x: projectX(viewport, plotRect, getPositionOffset(position, viewport.x.center)),
@@ -82,7 +82,7 @@ function layoutNotablePoints(
 }
 
 /** Returns the outline of the area between a bounded curve and the baseline. Clipped parts follow the edge. */
-function outlineArea(branches: Polyline[], baselineY: number, { x: left, width }: Rect): Polyline {
+function createAreaOutline(branches: Polyline[], baselineY: number, { x: left, width }: Rect): Polyline {
   const points = branches.flat();
   const first = points[0];
   const last = points.at(-1);
@@ -111,9 +111,7 @@ export function layoutGraph(
   const baselineY = xAxisY ?? clampPoint(midlinePoint, plotRect).y;
   const branches = sampleCurve(trigFunction, viewport, plotRect);
   const hasGuide =
-    guideFunction !== null &&
-    isShapeVisible(guideFunction, viewport) &&
-    hasRoomForDetail(guideFunction, axes);
+    guideFunction !== null && isShapeVisible(guideFunction, viewport) && isDetailLegible(guideFunction, axes);
   return {
     axes,
     xAxisY,
@@ -121,7 +119,7 @@ export function layoutGraph(
     midlineY: !trigFunction.d.isZero() && containsPoint(plotRect, midlinePoint) ? midlinePoint.y : null,
     baselineY,
     branches,
-    area: isBounded(trigFunction) ? outlineArea(branches, baselineY, plotRect) : [],
+    area: isBounded(trigFunction) ? createAreaOutline(branches, baselineY, plotRect) : [],
     guideBranches: hasGuide ? sampleCurve(guideFunction, viewport, plotRect) : [],
     ...layoutNotablePoints(trigFunction, axes),
     periodBand: null,

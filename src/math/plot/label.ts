@@ -24,7 +24,7 @@ export interface Canvas {
   measureText: (text: string) => Size;
 }
 
-export interface LabelSurroundings {
+export interface LabelConstraints {
   bounds: Rect;
   /** Labels and markers, which a label never covers. */
   obstacles: Rect[];
@@ -64,22 +64,22 @@ function createCandidateRect(
 }
 
 /** Returns the best position within the bounds that covers no obstacle, or null if there is none. */
-export function placeLabel(
+export function findLabelRect(
   request: LabelRequest,
-  { bounds, obstacles, strokes }: LabelSurroundings,
+  { bounds, obstacles, strokes }: LabelConstraints,
 ): Rect | null {
   if (request.size.width > bounds.width || request.size.height > bounds.height) return null;
   let bestRect: Rect | null = null;
-  let leastCrossingCount = Infinity;
+  let minCrossingCount = Infinity;
   for (const deviation of DIRECTION_DEVIATIONS) {
     for (const gap of request.gaps) {
       const rect = createCandidateRect(request, request.radians + deviation, gap, bounds);
       if (obstacles.some((obstacle) => intersectsRect(rect, obstacle))) continue;
       const crossingCount = strokes.filter((stroke) => intersectsPolyline(rect, stroke)).length;
       if (crossingCount === 0) return rect;
-      if (crossingCount < leastCrossingCount) {
+      if (crossingCount < minCrossingCount) {
         bestRect = rect;
-        leastCrossingCount = crossingCount;
+        minCrossingCount = crossingCount;
       }
     }
   }

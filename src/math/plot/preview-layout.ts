@@ -1,5 +1,6 @@
-import { layoutAxes } from './axes-layout';
+import { type AxesOptions, layoutAxes } from './axes-layout';
 import { fitYRange, getCycleCount, getRelativeHeight } from './fit-viewport';
+import { clampValue } from './geometry';
 import { type GraphLayout, layoutGraph, layoutMarker, layoutPeriodBand } from './graph-layout';
 import { getUnscaledFunction } from './guide-function';
 import type { Canvas } from './label';
@@ -13,8 +14,11 @@ import type { Interval } from '../solution/solution';
 
 const BASE_PERIOD_COUNT = 2.24;
 const Y_PADDING = 0.06;
-/** In pixels. */
-const MIN_LABELED_HEIGHT = 110;
+/** The canvas heights in pixels from which the x-axis, or both axes, are labeled. */
+const MIN_LABELED_HEIGHT = { x: 110, both: 300 };
+/** A canvas with a greater ratio of height to width shows a wider y range instead of a taller curve. */
+const MAX_CURVE_ASPECT_RATIO = 0.45;
+const MAX_Y_SPAN_FACTOR = 2;
 /** The plot stays centered on 0 while its subject is within this fraction of the span from 0. */
 const MAX_CENTERED_DISTANCE = 0.46;
 
@@ -24,6 +28,11 @@ function fitXRange(trigFunction: TrigFunction, { start, end }: Interval): AxisRa
   return { center: isNearZero ? PiPolynomial.ZERO : start.add(end).scale(1, 2), span };
 }
 
+function selectLabeledAxes(height: number): AxesOptions['labeledAxes'] {
+  if (height >= MIN_LABELED_HEIGHT.both) return 'both';
+  return height >= MIN_LABELED_HEIGHT.x ? 'x' : 'none';
+}
+
 /** Lays out the curve alone, with the x values from `subject.start` to `subject.end` in view. */
 export function layoutPreviewCurve(
   canvas: Canvas,
@@ -31,14 +40,17 @@ export function layoutPreviewCurve(
   subject: Interval = { start: PiPolynomial.ZERO, end: PiPolynomial.ZERO },
 ): GraphLayout {
   const unscaledHeights = [-1, 1].map((y) => getRelativeHeight(trigFunction, y));
+  const yRange = fitYRange(trigFunction, unscaledHeights, Y_PADDING);
+  const { width, height } = canvas.size;
+  const ySpanFactor = clampValue(height / width / MAX_CURVE_ASPECT_RATIO, 1, MAX_Y_SPAN_FACTOR);
   const viewport = {
     x: fitXRange(trigFunction, subject),
-    y: fitYRange(trigFunction, unscaledHeights, Y_PADDING),
+    y: { ...yRange, span: yRange.span * ySpanFactor },
   };
-  const labeledAxes = canvas.size.height >= MIN_LABELED_HEIGHT ? 'x' : 'none';
+  const labeledAxes = selectLabeledAxes(height);
   const axes = layoutAxes(canvas, { viewport, trigFunction, xOrigin: subject.start, labeledAxes });
   // The preview has no caption that could name the origin of relative labels.
-  const labels = axes.origins.x ? [] : axes.labels;
+  const labels = axes.origins.x || axes.origins.y ? [] : axes.labels;
   const layout = layoutGraph({ ...axes, labels }, trigFunction, getUnscaledFunction(trigFunction));
   return { ...layout, zeros: [], extrema: [], midlineY: null };
 }

@@ -11,7 +11,7 @@ import {
   MARKER_RADIUS,
 } from './graph-layout';
 import { getReciprocalFunction } from './guide-function';
-import { type Canvas, formatCoordinates, formatShortRelation, type Label, placeLabel } from './label';
+import { type Canvas, formatCoordinates, formatShortRelation, type Label, findLabelRect } from './label';
 import type { AxisRange } from './viewport';
 import { computeRatio } from '../functions/function-table';
 import { getPeriod, type TrigFunction } from '../functions/trig-function';
@@ -20,7 +20,7 @@ import type { PeriodResult, PointResult, Solution } from '../solution/solution';
 
 /** Two periods, and a margin that keeps a notable point at either end in view. */
 const PERIOD_COUNT = 2.08;
-/** Space above and below a bounded curve. In x mode it has room for the label. */
+/** Space above and below a bounded curve. In x mode it fits the label. */
 const Y_PADDING = { x: 0.36, step: 0.16 };
 
 // In pixels.
@@ -45,7 +45,7 @@ function formatMarkerText({ displayX, evaluation }: PointResult): string {
   return formatCoordinates(displayX, evaluation.value);
 }
 
-function placeMarkerLabel(canvas: Canvas, layout: GraphLayout, marker: Marker, text: string): Label | null {
+function layoutMarkerLabel(canvas: Canvas, layout: GraphLayout, marker: Marker, text: string): Label | null {
   const { plotRect } = layout.axes;
   const textSize = canvas.measureText(text);
   const size = {
@@ -58,7 +58,7 @@ function placeMarkerLabel(canvas: Canvas, layout: GraphLayout, marker: Marker, t
   );
   const anchor = marker.kind === 'pole' ? { x: marker.point.x, y: plotRect.y } : marker.point;
   const isInLowerHalf = anchor.y > plotRect.y + plotRect.height / 2 + 1;
-  const rect = placeLabel(
+  const rect = findLabelRect(
     { size, anchor, radians: isInLowerHalf ? -Math.PI / 2 : Math.PI / 2, gaps: LABEL_GAPS },
     {
       bounds: size.width <= plotRect.width ? plotRect : fullWidthRect,
@@ -77,7 +77,7 @@ function layoutPointGraph(canvas: Canvas, trigFunction: TrigFunction, result: Po
   const yRange = fitYRange(trigFunction, [getRelativeHeight(trigFunction, 0), pointHeight], Y_PADDING.x);
   const layout = layoutCurve(canvas, trigFunction, x, x, yRange);
   const marker = layoutMarker(layout.axes, trigFunction, x, evaluation);
-  const markerLabel = placeMarkerLabel(canvas, layout, marker, formatMarkerText(result));
+  const markerLabel = layoutMarkerLabel(canvas, layout, marker, formatMarkerText(result));
   const labels = layout.axes.labels.filter(
     ({ rect }) => !markerLabel || !intersectsRect(rect, markerLabel.rect),
   );

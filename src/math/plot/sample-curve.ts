@@ -20,11 +20,11 @@ type QuadrantCurve = (fraction: number) => Point;
 
 /** Returns fn at `quadrantIndex` + `fraction` quarter turns. At a pole it is the one-sided limit, ±Infinity. */
 function evaluateInQuadrant(fn: FunctionName, quadrantIndex: number, fraction: number): number {
-  const rising = Math.sin(fraction * QUARTER_TURN_RADIANS);
-  const falling = Math.sin((1 - fraction) * QUARTER_TURN_RADIANS);
+  const sine = Math.sin(fraction * QUARTER_TURN_RADIANS);
+  const cosine = Math.sin((1 - fraction) * QUARTER_TURN_RADIANS);
   const sign = Math.floor(quadrantIndex / 2) % 2 === 0 ? 1 : -1;
-  if (quadrantIndex % 2 === 0) return computeRatio(fn, sign * rising, sign * falling);
-  return computeRatio(fn, sign * falling, -sign * rising);
+  if (quadrantIndex % 2 === 0) return computeRatio(fn, sign * sine, sign * cosine);
+  return computeRatio(fn, sign * cosine, -sign * sine);
 }
 
 /** Returns the fraction nearest to `from`, in the direction of `to`, at which `curve` reaches `rect`. */

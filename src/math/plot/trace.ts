@@ -9,9 +9,9 @@ import type { FunctionAnalysis } from '../solution/function-analysis';
 import { selectNotablePoints } from '../solution/notable-points';
 import type { NotablePoint } from '../solution/solution';
 
-/** A point attracts within both limits. The limits in degrees leave a gap between adjacent standard angles. */
-const NOTABLE_POINT_REACH = { pixels: 10, degrees: 13 };
-const STANDARD_ANGLE_REACH = { pixels: 6, degrees: 5 };
+/** A trace snaps within both limits. The limits in degrees leave a gap between adjacent standard angles. */
+const NOTABLE_POINT_TOLERANCE = { pixels: 10, degrees: 13 };
+const STANDARD_ANGLE_TOLERANCE = { pixels: 6, degrees: 5 };
 
 const ONE_HALF = PiPolynomial.fromRatio(1, 2);
 
@@ -90,15 +90,19 @@ export function createSnappedTrace(
   unitsPerPixel: number,
 ): Trace {
   const unitsPerDegree = getTurnLength(analyzed.trigFunction).toNumber() / 360;
-  const getReach = ({ pixels, degrees }: typeof NOTABLE_POINT_REACH): number =>
+  const getSnapDistance = ({ pixels, degrees }: typeof NOTABLE_POINT_TOLERANCE): number =>
     Math.min(pixels * unitsPerPixel, degrees * unitsPerDegree);
   const getDistance = ({ position }: NotablePoint): number => Math.abs(getPositionOffset(position, x));
 
-  const nearPoints = listPointsNear(analyzed, x, PiPolynomial.fromNumber(getReach(NOTABLE_POINT_REACH)));
+  const nearPoints = listPointsNear(
+    analyzed,
+    x,
+    PiPolynomial.fromNumber(getSnapDistance(NOTABLE_POINT_TOLERANCE)),
+  );
   const [nearestPoint] = nearPoints.sort((left, right) => getDistance(left) - getDistance(right));
   const standardX = findNearestStandardX(analyzed.trigFunction, x);
   const standardDistance = Math.abs(standardX.subtract(x).toNumber());
-  const isStandardAngleNear = standardDistance <= getReach(STANDARD_ANGLE_REACH);
+  const isStandardAngleNear = standardDistance <= getSnapDistance(STANDARD_ANGLE_TOLERANCE);
   if (nearestPoint && (!isStandardAngleNear || getDistance(nearestPoint) <= standardDistance)) {
     return traceNotablePoint(analyzed, nearestPoint);
   }

@@ -38,7 +38,7 @@ export function panRange(range: AxisRange, spanFraction: number): AxisRange {
   return { center: getValueAtOffset(range, spanFraction * range.span), span: range.span };
 }
 
-/** Divides the span by `scale`. The value at `focusFraction` of the span from the center stays in place. */
+/** Divides the span by `scale`. The value at `focusFraction` of the span from the center keeps its position. */
 export function zoomRange(range: AxisRange, scale: number, focusFraction: number): AxisRange {
   const span = range.span / scale;
   return { center: getValueAtOffset(range, focusFraction * (range.span - span)), span };

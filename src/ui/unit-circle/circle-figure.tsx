@@ -1,9 +1,9 @@
-import { memo, type ReactElement } from 'react';
-import { Circle, Path, Svg } from 'react-native-svg';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { Circle, Path, Rect, Svg } from 'react-native-svg';
 
 import { type Evaluation } from '@/math/functions/evaluate-function';
 import { type AngleUnit } from '@/math/numbers/angle-unit';
-import { layoutCircleLabels } from '@/math/plot/circle-labels';
+import { type CircleLabels, layoutCircleLabels } from '@/math/plot/circle-labels';
 import {
   type AngleFigure,
   type CircleFrame,
@@ -11,6 +11,7 @@ import {
   STANDARD_POINT_RADIUS,
 } from '@/math/plot/circle-layout';
 import { movePoint } from '@/math/plot/geometry';
+import { MARKER_RADIUS } from '@/math/plot/graph-layout';
 import { formatArrowhead, formatCircles, formatPolylines } from '@/math/plot/svg-path';
 
 import { PlotLabel } from '../graph/plot-label';
@@ -21,6 +22,8 @@ import { useColors } from '../theme/theme-context';
 
 const SEGMENT_STROKE_WIDTH = 4;
 const ARROWHEAD_LENGTH = 13;
+const LABEL_BACKGROUND_MARGIN = 1.5;
+const HANDLE_CLEARANCE = 12;
 
 export interface CircleFigureProps {
   canvas: TextCanvas;
@@ -31,17 +34,37 @@ export interface CircleFigureProps {
   isDraggable?: boolean;
 }
 
-const CircleBackdrop = memo(function CircleBackdrop({ frame }: { frame: CircleFrame }): ReactElement {
+const CircleOutline = memo(function CircleOutline({ frame }: { frame: CircleFrame }): ReactElement {
   const colors = useColors();
   const { center, radius } = frame;
   return (
     <>
-      <Path d={formatPolylines(frame.lines)} stroke={colors.axis} strokeOpacity={0.7} />
       <Circle cx={center.x} cy={center.y} r={radius} fill="none" stroke={colors.axis} strokeWidth={1.5} />
       <Path d={formatCircles(frame.standardPoints, STANDARD_POINT_RADIUS)} fill={colors.textMuted} />
     </>
   );
 });
+
+const CircleAxes = memo(function CircleAxes({ frame }: { frame: CircleFrame }): ReactElement {
+  return <Path d={formatPolylines(frame.lines)} stroke={useColors().axis} strokeOpacity={0.7} />;
+});
+
+/** Hides the circle behind a label that crosses it. */
+function LabelBackgrounds({ angle, segment, coordinates }: CircleLabels): ReactNode {
+  const colors = useColors();
+  return [angle, segment, coordinates].map(
+    (label, labelIndex) =>
+      label && (
+        <Rect
+          key={labelIndex}
+          {...label.rect}
+          fill={colors.surface}
+          stroke={colors.surface}
+          strokeWidth={2 * LABEL_BACKGROUND_MARGIN}
+        />
+      ),
+  );
+}
 
 /** A clipped segment ends in an arrowhead. */
 function ValueSegment({ start, end, radians, isClipped }: NonNullable<AngleFigure['segment']>): ReactElement {
@@ -77,12 +100,15 @@ export function CircleFigure({
     reduction: evaluation.reduction,
     angleUnit,
     showsCoordinates: !isDraggable,
+    pointClearance: isDraggable ? HANDLE_CLEARANCE : MARKER_RADIUS,
     measureText,
   });
 
   return (
     <Svg aria-hidden {...frame.size}>
-      <CircleBackdrop frame={frame} />
+      <CircleOutline frame={frame} />
+      <LabelBackgrounds {...labels} />
+      <CircleAxes frame={frame} />
       {segment && (
         <Path d={formatPolylines([figure.triangle])} fill={colors.accent} fillOpacity={AREA_OPACITY} />
       )}
