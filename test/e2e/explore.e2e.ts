@@ -86,6 +86,16 @@ test('Explore opens from Result and calculates the traced point', async ({ page 
   ).toBeVisible();
 });
 
+test.describe('on a 320 × 568 screen', () => {
+  test.use({ deviceName: 'small-phone' });
+
+  test('the sentence below two sliders is entirely in view', async ({ page }) => {
+    await openExplore(page, { aText: '2', bText: '2' });
+
+    await expect(page.getByText('Twice as tall.')).toBeInViewport({ ratio: 0.99 });
+  });
+});
+
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`Explore has no serious accessibility violation in the ${colorScheme} scheme`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });

@@ -1,97 +1,38 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type TrigFunction } from '@/math/functions/trig-function';
 import { Card } from '@/ui/card';
-import { IconButton } from '@/ui/icon-button';
+import { useMeasuredSize } from '@/ui/graph/use-measured-size';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { ExploreCircle } from './explore-circle';
 import { ExploreGraph } from './explore-graph';
-import { resetView, zoomView } from './explore-state';
-import { useUpdateExploreState } from './explore-store';
 
-const ZOOM_STEP = 1.5;
-
-interface PlotCardProps extends Pick<TrigFunction, 'fn' | 'angleUnit'> {
-  /** Puts the circle beside the graph instead of above it. */
-  isSideBySide: boolean;
-}
-
-function ZoomButtons(): ReactElement {
-  const { t } = useTranslation();
-  const updateState = useUpdateExploreState();
-  const zoomIn = (): void => updateState((state) => zoomView(state, ZOOM_STEP));
-  const zoomOut = (): void => updateState((state) => zoomView(state, 1 / ZOOM_STEP));
-  return (
-    <>
-      <IconButton label={t('explore.zoomIn')} icon={ZoomIn} color="textMuted" onPress={zoomIn} />
-      <IconButton label={t('explore.zoomOut')} icon={ZoomOut} color="textMuted" onPress={zoomOut} />
-    </>
-  );
-}
-
-function ResetButton(): ReactElement {
-  const { t } = useTranslation();
-  const updateState = useUpdateExploreState();
-  return (
-    <IconButton
-      label={t('explore.resetView')}
-      icon={RotateCcw}
-      color="textMuted"
-      onPress={() => updateState(resetView)}
-    />
-  );
-}
+const ESTIMATED_SIZE = { width: 358, height: 416 };
+/** In a card with a greater ratio of width to height, the circle is beside the graph instead of above it. */
+const MAX_STACKED_ASPECT_RATIO = 1.3;
 
 /** No area that takes a drag reaches the screen's edges, where the system's back gesture starts. */
-export function PlotCard({ isSideBySide, ...circleProps }: PlotCardProps): ReactElement {
-  const graph = (
-    <View style={styles.graph}>
-      <ExploreGraph />
-    </View>
-  );
-
-  if (isSideBySide) {
-    return (
-      <Card style={[styles.card, styles.row]}>
-        <View style={styles.circleBeside}>
-          <ExploreCircle {...circleProps} />
-        </View>
-        {graph}
-        <View style={styles.buttons}>
-          <ZoomButtons />
-          <ResetButton />
-        </View>
-      </Card>
-    );
-  }
-
+export function PlotCard(circleProps: Pick<TrigFunction, 'fn' | 'angleUnit'>): ReactElement {
+  const { size, onLayout } = useMeasuredSize(ESTIMATED_SIZE);
+  const isSideBySide = size.width > MAX_STACKED_ASPECT_RATIO * size.height;
   return (
-    <Card style={styles.card}>
-      <View style={[styles.circleAbove, styles.row]}>
-        <View style={styles.buttons}>
-          <ResetButton />
-        </View>
+    <Card onLayout={onLayout} style={[styles.card, isSideBySide && styles.row]}>
+      <View style={isSideBySide ? styles.circleBeside : styles.circleAbove}>
         <ExploreCircle {...circleProps} />
-        <View style={styles.buttons}>
-          <ZoomButtons />
-        </View>
       </View>
-      {graph}
+      <View style={styles.graph}>
+        <ExploreGraph />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, paddingTop: SPACING.xs, paddingRight: SPACING.xs },
-  row: { flexDirection: 'row' },
-  circleAbove: { flex: 7, paddingLeft: SPACING.xs },
-  circleBeside: { flex: 5, paddingLeft: SPACING.md },
-  graph: { flex: 8 },
-  buttons: { justifyContent: 'flex-end' },
+  card: { flex: 1, paddingTop: SPACING.xs },
+  row: { flexDirection: 'row', paddingLeft: SPACING.xs },
+  graph: { flex: 10 },
+  circleAbove: { flex: 9 },
+  circleBeside: { flex: 7 },
 });

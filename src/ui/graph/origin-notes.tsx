@@ -23,9 +23,10 @@ export function OriginNotes({ origins, angleUnit }: OriginNotesProps): ReactElem
     if (!origin) return [];
     const notation = origin.isRational() ? 'decimal' : 'fraction';
     const value = axis === 'x' ? buildAngle(origin, angleUnit, notation) : buildExact(origin, notation);
+    const note = t('graph.originNote', { axis, symbol: ORIGIN_SYMBOLS[axis], value: formatPlainText(value) });
     return (
       <AppText key={axis} variant="caption" color="textMuted" style={styles.note}>
-        {t('graph.originNote', { axis, symbol: ORIGIN_SYMBOLS[axis], value: formatPlainText(value) })}
+        {note.replace(' = ', '\u00A0=\u00A0')}
       </AppText>
     );
   });
