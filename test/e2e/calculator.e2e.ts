@@ -64,6 +64,15 @@ test.describe('on a 320 × 568 screen', () => {
     await expect(page.getByRole('math', { name: 'f of x equals' })).toBeInViewport(ENTIRELY);
   });
 
+  test('keeps the x field above the check mark while the options are open', async ({ page }) => {
+    await pressButton(page, 'More options');
+
+    const fieldBox = await page.getByTestId('field-x').boundingBox();
+    const buttonBox = await getButton(page, 'Calculate').boundingBox();
+
+    expect(fieldBox.y + fieldBox.height).toBeLessThan(buttonBox.y);
+  });
+
   test('shows all 32 characters of the longest valid text', async ({ page }) => {
     await getField(page, 'Value x').fill(`−0.${'8'.repeat(29)}`);
 
