@@ -20,8 +20,8 @@ test('multiplies the font size by the system’s font scale', async () => {
   expect(screen.getByText('7')).toHaveStyle({ fontSize: 1.5 * FORMULA_SIZES.body });
 });
 
-test('shows a scroll hint below a single line that overflows', async () => {
+test('shows a scroll hint beside a single line that overflows', async () => {
   await renderComponent(<Formula expression={buildInteger(123456789012)} maxWidth={40} isSingleLine />);
 
-  expect(screen.getByText('Swipe for more', INCLUDE_HIDDEN)).toBeOnTheScreen();
+  expect(screen.getByTestId('scroll-hint', INCLUDE_HIDDEN)).toBeOnTheScreen();
 });

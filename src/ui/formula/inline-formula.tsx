@@ -7,12 +7,13 @@ import { type Expression } from '@/math/expression/expression';
 import { formatPlainText } from '@/math/expression/format-plain-text';
 
 import { MathText } from './math-text';
-import { splitIntoSpans } from './text-spans';
+import { HAIR_SPACE, preventCorrectionBreaks, splitIntoSpans } from './text-spans';
 import { type ColorName } from '../theme/colors';
 import { useColors } from '../theme/theme-context';
 import { FORMULA_SIZES, type FormulaSize } from '../theme/typography';
 
 const LINE_HEIGHT_RATIO = 1.3;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface InlineFormulaProps extends Omit<TextProps, 'children'> {
   expression: Expression;
@@ -20,9 +21,12 @@ interface InlineFormulaProps extends Omit<TextProps, 'children'> {
   color?: ColorName;
 }
 
-/** With a no-break space after `=` and `≈`, a wrapped line starts with the operator. */
-function preventBreaksAfterRelations(text: string): string {
-  return text.replace(/([=≈]) /g, '$1\u00A0');
+/** A wrapped line starts with `=`, `≈` or `·`, and a left side as short as `f(x)` is never alone on a line. */
+function markLineBreaks(text: string): string {
+  return text
+    .replace(/([=≈]) /g, `$1${NO_BREAK_SPACE}`)
+    .replace(/^(\S{1,4}) (?=[=≈])/, `$1${NO_BREAK_SPACE}`)
+    .replaceAll('·', `${HAIR_SPACE}·`);
 }
 
 /** Sets `expression` as one `Text` with italic variables and `/` for fractions. It can be nested in `AppText`. */
@@ -42,9 +46,9 @@ export function InlineFormula({
       aria-label={formatSpokenText(t, expression)}
       numberOfLines={1}
       {...textProps}
-      spans={splitIntoSpans(preventBreaksAfterRelations(formatPlainText(expression)), false)}
+      spans={splitIntoSpans(markLineBreaks(formatPlainText(expression)), false).map(preventCorrectionBreaks)}
       style={[
-        { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO), color: colors[color] },
+        { minWidth: 0, fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO), color: colors[color] },
         style,
       ]}
     />

@@ -8,7 +8,7 @@ export interface TextSpan {
 const SPAN_PATTERN = /(?:arc|sin|cos|tan|csc|sec|cot|[^a-zTθφα])+|([a-zTθφα])/g;
 
 const NARROW_SPACE = '\u202F';
-const HAIR_SPACE = '\u200A';
+export const HAIR_SPACE = '\u200A';
 
 /**
  * An italic glyph extends past its advance, where it would touch the next glyph or be clipped at the edge of
@@ -19,6 +19,14 @@ const ITALIC_CORRECTIONS: Record<string, typeof DEFAULT_ITALIC_CORRECTION> = {
   f: { before: HAIR_SPACE.repeat(3), after: HAIR_SPACE.repeat(3) + NARROW_SPACE },
   T: { before: '', after: NARROW_SPACE },
 };
+
+/**
+ * A line can break after a hair space, which would separate `f` from its parenthesis. This substitutes the
+ * no-break narrow space, except before `)`, where no line breaks, and before a space or `·`, where one may.
+ */
+export function preventCorrectionBreaks(span: TextSpan): TextSpan {
+  return { ...span, text: span.text.replace(/\u200A+(?![\u200A) ·])/g, NARROW_SPACE) };
+}
 
 /** Joins adjacent spans of the same style and drops empty spans. */
 export function mergeSpans(spans: TextSpan[]): TextSpan[] {
