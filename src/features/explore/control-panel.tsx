@@ -16,6 +16,12 @@ import { useExploreAtom, useExploreValue, useUpdateExploreState } from './explor
 import { returnToStart } from './move-trace';
 import { SliderCard } from './slider-card';
 
+interface ControlPanelProps {
+  parameterNames: ParameterName[];
+  /** The slider card takes the remaining height of the parent. */
+  fillsHeight: boolean;
+}
+
 /** Stays until the point moves away from `rejectedTrace`. */
 function RejectionNotice({ rejectedTrace }: { rejectedTrace: Trace }): ReactElement | null {
   const { t } = useTranslation();
@@ -26,7 +32,7 @@ function RejectionNotice({ rejectedTrace }: { rejectedTrace: Trace }): ReactElem
 }
 
 /** The sliders scroll within a height that does not depend on their sentence, so the plots keep their size. */
-export function ControlPanel({ parameterNames }: { parameterNames: ParameterName[] }): ReactElement {
+export function ControlPanel({ parameterNames, fillsHeight }: ControlPanelProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const store = useStore();
@@ -35,7 +41,7 @@ export function ControlPanel({ parameterNames }: { parameterNames: ParameterName
   const [rejectedTrace, setRejectedTrace] = useState<Trace | null>(null);
   const sentenceLineCount = 1 + parameterNames.length / 2;
   const sentenceHeight = sentenceLineCount * TEXT_VARIANTS.caption.lineHeight * fontScale;
-  const flexBasis = parameterNames.length * MIN_TOUCH_TARGET + sentenceHeight + SPACING.lg;
+  const height = parameterNames.length * MIN_TOUCH_TARGET + sentenceHeight + SPACING.lg;
 
   function submitCurrentValues(): void {
     const state = store.get(stateAtom);
@@ -49,7 +55,7 @@ export function ControlPanel({ parameterNames }: { parameterNames: ParameterName
       <ScrollView
         alwaysBounceVertical={false}
         persistentScrollbar
-        style={[styles.sliders, { flexBasis }]}
+        style={[styles.sliders, { height, flexGrow: fillsHeight ? 1 : 0 }]}
         contentContainerStyle={styles.sliderContent}
       >
         <SliderCard parameterNames={parameterNames} />
@@ -61,6 +67,6 @@ export function ControlPanel({ parameterNames }: { parameterNames: ParameterName
 }
 
 const styles = StyleSheet.create({
-  sliders: { flexGrow: 1, flexShrink: 1, borderRadius: RADIUS.card },
+  sliders: { flexShrink: 1, borderRadius: RADIUS.card },
   sliderContent: { flexGrow: 1 },
 });

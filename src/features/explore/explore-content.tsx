@@ -43,6 +43,7 @@ export function ExploreContent({ inputs, validatedInputs }: ExploreContentProps)
   const isLow = height < MIN_REGULAR_HEIGHT;
   const minPlotPaneHeight = MIN_HEIGHT.plots + MIN_HEIGHT.readout * fontScale;
   const sidePanelWidth = Math.min(MAX_SIDE_PANEL_WIDTH, MAX_SIDE_PANEL_WIDTH_RATIO * safeAreaWidth);
+  const plotPaneWidth = safeAreaWidth - 2 * SPACING.lg - SPACING.sm - sidePanelWidth;
   const isReadoutInSidePanel = isLandscape && (!isLow || !parameterNames.includes('c'));
 
   return (
@@ -53,24 +54,21 @@ export function ExploreContent({ inputs, validatedInputs }: ExploreContentProps)
           onTouchStart={() => updateState(stopPlayback)}
           style={[styles.body, isLandscape ? styles.landscapeBody : styles.portraitBody, { paddingBottom }]}
         >
-          <View style={[styles.plotPane, !isLandscape && { flexBasis: minPlotPaneHeight }]}>
-            <PaneWidthContext value={isLandscape ? safeAreaWidth - sidePanelWidth - SPACING.sm : null}>
+          <View
+            style={[styles.plotPane, isLandscape ? { width: plotPaneWidth } : { height: minPlotPaneHeight }]}
+          >
+            <PaneWidthContext value={isLandscape ? plotPaneWidth + 2 * SPACING.lg : null}>
               {!isReadoutInSidePanel && <Readout showsEquation={isLandscape || !isLow} />}
               <PlotCard fn={inputs.fn} angleUnit={inputs.angleUnit} />
             </PaneWidthContext>
           </View>
-          <View
-            style={[
-              styles.controlPane,
-              isLandscape && [{ width: sidePanelWidth }, !isLow && styles.topAligned],
-            ]}
-          >
+          <View style={[styles.controlPane, isLandscape && { width: sidePanelWidth }]}>
             {isReadoutInSidePanel && (
               <PaneWidthContext value={sidePanelWidth + 2 * SPACING.lg}>
                 <Readout showsEquation />
               </PaneWidthContext>
             )}
-            <ControlPanel parameterNames={parameterNames} />
+            <ControlPanel parameterNames={parameterNames} fillsHeight={isLandscape && isLow} />
           </View>
         </View>
       </Screen>
@@ -82,7 +80,6 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   portraitBody: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   landscapeBody: { flexDirection: 'row' },
-  plotPane: { flexGrow: 1, flexBasis: 0 },
-  topAligned: { alignSelf: 'flex-start', maxHeight: '100%' },
+  plotPane: { flexGrow: 1 },
   controlPane: { flexShrink: 1, gap: SPACING.sm },
 });
