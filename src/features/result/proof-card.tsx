@@ -51,7 +51,7 @@ export function ProofCard({ proof }: { proof: Proof }): ReactElement {
       <AppText variant="bodySmall" color="textMuted">
         {claim}
       </AppText>
-      {!isLeftSideInline && leftSide}
+      {!isLeftSideInline && <View style={styles.row}>{leftSide}</View>}
       {proof.lines.map((line, lineIndex) => (
         <View key={lineIndex} style={styles.row}>
           <View style={{ width: indent }}>{isLeftSideInline && lineIndex === 0 && leftSide}</View>
