@@ -69,6 +69,8 @@ test.each([
   ['2*3', 'invalidCharacter'],
   ['2²', 'invalidCharacter'],
   ['1½', 'invalidCharacter'],
+  ['1\u20641/2', 'invalidCharacter'],
+  ['2\u20623', 'invalidCharacter'],
   ['½2', 'invalidCharacter'],
   ['(2)3', 'invalidCharacter'],
   ['1/(2π)', 'invalidCharacter'],

@@ -35,6 +35,9 @@ const VALUE_PATTERN = /^(−)?(?=[\d.π])(\d+\.?\d*|\.\d+)?(π)?(?:\/(\d+\.?\d*|
 /** A number whose comma could separate thousands: 1,000, but not 0,125 or 1,5. */
 const THOUSANDS_PATTERN = /(?:^|[^\d.,])[1-9]\d{0,2},\d{3}(?!\d)/;
 
+/** Zero-width characters, and the invisible times sign before π. Removing one between digits would join them. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u200b-\u200f\u2060]|\u2062(?=π|𝜋)/g;
+
 /** Matches in ½ and −¾π, but not in 1½ or ½2, where the expanded digits would join their neighbors. */
 const LEADING_VULGAR_FRACTION_PATTERN = /^−?[¼-¾⅐-⅞](?![\d.,])/;
 
@@ -57,7 +60,7 @@ const ERROR_PATTERNS: readonly { pattern: RegExp; error: ParseErrorCode }[] = [
 function normalizeText(text: string): string {
   if (KEYPAD_TEXT_PATTERN.test(text)) return text;
   return text
-    .replace(/[\u200b-\u200f\u2060-\u2064]/g, '')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(/[-\u2010-\u2014]/g, '−')
     .replace(/\\?pi|π|𝜋/gi, 'π')
     .replace(/[º˚]|deg(?:rees?)?$/i, '°')
