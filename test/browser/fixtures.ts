@@ -1,8 +1,9 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { DEVICES, type DeviceOptions } from './devices';
+import { RENDER_FAULT_MESSAGE } from '../fakes/render-fault';
 
-/** Playwright's `test` on an emulated device with safe areas. An uncaught error fails the test. */
+/** Playwright's `test` on an emulated device with safe areas. An uncaught error or a console warning fails the test. */
 export const test = baseTest.extend<DeviceOptions>({
   deviceName: ['phone', { option: true }],
   viewport: async ({ deviceName }, provideFixture) => {
@@ -11,12 +12,18 @@ export const test = baseTest.extend<DeviceOptions>({
   page: async ({ page, deviceName }, provideFixture) => {
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: DEVICES[deviceName].insets });
-    const pageErrors: Error[] = [];
-    page.on('pageerror', (error) => pageErrors.push(error));
+    const errorMessages: string[] = [];
+    page.on('pageerror', (error) => errorMessages.push(error.message));
+    // Unlike the `console` event, this one omits the browser's own reports of failed requests.
+    await devTools.send('Runtime.enable');
+    devTools.on('Runtime.consoleAPICalled', ({ type, args }) => {
+      if (type === 'warning' || type === 'error')
+        errorMessages.push(String(args[0]?.value ?? args[0]?.description));
+    });
 
     await provideFixture(page);
 
-    expect(pageErrors).toEqual([]);
+    expect(errorMessages.filter((message) => !message.includes(RENDER_FAULT_MESSAGE))).toEqual([]);
   },
 });
 

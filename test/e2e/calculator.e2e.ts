@@ -12,7 +12,7 @@ import {
 import { expect, test } from '../browser/fixtures';
 
 /** Allows for subpixel rounding. */
-const ENTIRELY = { ratio: 0.99 };
+const FULL_VISIBILITY = { ratio: 0.99 };
 
 async function flagInvalidPhase(page: Page) {
   await pressButton(page, 'More options');
@@ -50,7 +50,7 @@ test('scrolls back to the function selector when the keypad closes', async ({ pa
 
   await pressButton(page, 'Hide keypad');
 
-  await expect(sineOption).toBeInViewport(ENTIRELY);
+  await expect(sineOption).toBeInViewport(FULL_VISIBILITY);
 });
 
 test.describe('on a 320 × 568 screen', () => {
@@ -59,9 +59,9 @@ test.describe('on a 320 × 568 screen', () => {
   test('keeps the formula, the active field and its error in view', async ({ page }) => {
     await flagInvalidPhase(page);
 
-    await expect(page.getByText('Use only one decimal point')).toBeInViewport(ENTIRELY);
-    await expect(page.getByTestId('field-c')).toBeInViewport(ENTIRELY);
-    await expect(page.getByRole('math', { name: 'f of x equals' })).toBeInViewport(ENTIRELY);
+    await expect(page.getByText('Use only one decimal point')).toBeInViewport(FULL_VISIBILITY);
+    await expect(page.getByTestId('field-c')).toBeInViewport(FULL_VISIBILITY);
+    await expect(page.getByRole('math', { name: 'f of x equals' })).toBeInViewport(FULL_VISIBILITY);
   });
 
   test('keeps the x field above the check mark while the options are open', async ({ page }) => {

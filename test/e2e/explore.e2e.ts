@@ -2,11 +2,16 @@ import { type Page } from '@playwright/test';
 
 import { listSeriousViolations } from '../browser/accessibility';
 import { pressButton } from '../browser/calculator-actions';
-import { dragFingers, getCircle, getGraph, openExplore } from '../browser/explore-actions';
+import { dragPointers } from '../browser/drag-pointers';
+import { getCircle, getGraph, openExplore } from '../browser/explore-actions';
 import { expect, test } from '../browser/fixtures';
 
 function getFormula(page: Page, name: string) {
   return page.getByRole('math', { name, exact: true });
+}
+
+async function getMarkerX(page: Page) {
+  return (await page.getByTestId('trace-marker-point').boundingBox()).x;
 }
 
 function getTickLabel(page: Page, text: string) {
@@ -16,7 +21,7 @@ function getTickLabel(page: Page, text: string) {
 test('a drag along the graph snaps to the maximum', async ({ page }) => {
   await openExplore(page, { aText: '2', xText: '0' });
 
-  await dragFingers(getGraph(page), [{ from: [0.3, 0.5], to: [0.67, 0.5] }]);
+  await dragPointers(getGraph(page), [{ from: [0.3, 0.5], to: [0.67, 0.5] }]);
 
   await expect(getFormula(page, 'f of pi over 2 equals 2')).toBeVisible();
 });
@@ -24,7 +29,7 @@ test('a drag along the graph snaps to the maximum', async ({ page }) => {
 test('a drag around the circle snaps to the pole', async ({ page }) => {
   await openExplore(page, { fn: 'tan' });
 
-  await dragFingers(getCircle(page), [{ from: [0.8, 0.4], to: [0.51, 0.1] }]);
+  await dragPointers(getCircle(page), [{ from: [0.8, 0.4], to: [0.51, 0.1] }]);
 
   await expect(page.getByText('Pole', { exact: true })).toBeVisible();
 });
@@ -33,7 +38,7 @@ test('a trace does not resize the graph', async ({ page }) => {
   await openExplore(page, { aText: '3/2', xText: 'π/3' });
   const initialBox = await getGraph(page).boundingBox();
 
-  await dragFingers(getCircle(page), [{ from: [0.8, 0.3], to: [0.8, 0.5] }]);
+  await dragPointers(getCircle(page), [{ from: [0.8, 0.3], to: [0.8, 0.5] }]);
 
   await expect(getFormula(page, 'f of 0 equals 0')).toBeVisible();
   expect(await getGraph(page).boundingBox()).toEqual(initialBox);
@@ -42,7 +47,7 @@ test('a trace does not resize the graph', async ({ page }) => {
 test('a slider drag changes the function', async ({ page }) => {
   await openExplore(page);
 
-  await dragFingers(page.getByTestId('slider-b'), [{ from: [0.72, 0.5], to: [0.99, 0.5] }]);
+  await dragPointers(page.getByTestId('slider-b'), [{ from: [0.72, 0.5], to: [0.99, 0.5] }]);
 
   await expect(page.getByText('Repeats every π/2 instead of 2π.')).toBeVisible();
 });
@@ -50,7 +55,7 @@ test('a slider drag changes the function', async ({ page }) => {
 test('a pinch zooms in around the fingers', async ({ page }) => {
   await openExplore(page, { xText: '0' });
 
-  await dragFingers(getGraph(page), [
+  await dragPointers(getGraph(page), [
     { from: [0.4, 0.5], to: [0.05, 0.5] },
     { from: [0.6, 0.5], to: [0.95, 0.5] },
   ]);
@@ -58,10 +63,22 @@ test('a pinch zooms in around the fingers', async ({ page }) => {
   await expect(getTickLabel(page, '−0.5')).toBeVisible();
 });
 
+test('a pinch to the left of the point moves the point to the right', async ({ page }) => {
+  await openExplore(page, { xText: '0' });
+  const initialX = await getMarkerX(page);
+
+  await dragPointers(getGraph(page), [
+    { from: [0.2, 0.5], to: [0.05, 0.5] },
+    { from: [0.4, 0.5], to: [0.55, 0.5] },
+  ]);
+
+  await expect.poll(() => getMarkerX(page)).toBeGreaterThan(initialX + 20);
+});
+
 test('two fingers pan the graph', async ({ page }) => {
   await openExplore(page);
 
-  await dragFingers(
+  await dragPointers(
     getGraph(page),
     [
       { from: [0.7, 0.5], to: [0.1, 0.5] },
@@ -78,7 +95,7 @@ test('Explore opens from Result and calculates the traced point', async ({ page 
   await pressButton(page, 'Explore');
   await getGraph(page).tap({ trial: true });
 
-  await dragFingers(getGraph(page), [{ from: [0.3, 0.5], to: [0.67, 0.5] }]);
+  await dragPointers(getGraph(page), [{ from: [0.3, 0.5], to: [0.67, 0.5] }]);
   await pressButton(page, 'Calculate with these values');
 
   await expect(
