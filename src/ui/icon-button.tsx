@@ -1,6 +1,6 @@
 import { type LucideIcon } from 'lucide-react-native';
 import { type ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type ColorName } from './theme/colors';
 import { useColors } from './theme/theme-context';
@@ -12,19 +12,12 @@ interface IconButtonProps {
   icon: LucideIcon;
   onPress: () => void;
   color?: ColorName;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({
-  label,
-  icon: Icon,
-  onPress,
-  color = 'text',
-  style,
-}: IconButtonProps): ReactElement {
+export function IconButton({ label, icon: Icon, onPress, color = 'text' }: IconButtonProps): ReactElement {
   const colors = useColors();
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.button, style]}>
+    <Touchable label={label} onPress={onPress} style={styles.button}>
       <Icon size={24} color={colors[color]} />
     </Touchable>
   );

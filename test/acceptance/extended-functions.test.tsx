@@ -32,7 +32,7 @@ describe('3·sin(8·(x + 4)) + 5', () => {
   });
 
   test('has no zeros, with the reason', () => {
-    expect(getRow('Zeros')).toHaveTextContent(/None\s*The graph stays above the x-axis/);
+    expect(getRow('Zeros')).toHaveTextContent(/None\s*The graph stays above the x‑axis/);
   });
 });
 

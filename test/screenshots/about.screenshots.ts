@@ -4,7 +4,7 @@ import { expect, test } from '../browser/fixtures';
 const SCREENS = [
   { name: 'about', url: '/about', heading: 'About', tag: '@all-devices' },
   { name: 'about-privacy-options', url: '/about?ads=privacy-options', heading: 'About' },
-  { name: 'about-license-list', url: '/licenses', heading: 'Licences', tag: '@all-devices' },
+  { name: 'about-license-list', url: '/licenses', heading: 'Licenses', tag: '@all-devices' },
   { name: 'about-license-text', url: '/license?name=react-native', heading: 'react-native' },
 ];
 

@@ -1,5 +1,5 @@
 import { saveScreenshot } from './save-screenshot';
-import { dragFingers, getGraph, openExplore } from '../browser/explore-actions';
+import { dragPointers, getGraph, openExplore } from '../browser/explore-actions';
 import { expect, test } from '../browser/fixtures';
 
 const LONGEST_TEXT = '12345678901234567890123456789012';
@@ -57,7 +57,7 @@ test('explore while playing', async ({ page }) => {
 test('explore zoomed out', async ({ page }) => {
   await openExplore(page, { fn: 'tan' });
 
-  await dragFingers(getGraph(page), [
+  await dragPointers(getGraph(page), [
     { from: [0.1, 0.5], to: [0.35, 0.6] },
     { from: [0.9, 0.5], to: [0.65, 0.6] },
   ]);
@@ -68,7 +68,7 @@ test('explore zoomed out', async ({ page }) => {
 test('explore with an x that the calculator does not accept', async ({ page }) => {
   await openExplore(page, { xText: '1000000' });
 
-  await dragFingers(getGraph(page), [{ from: [0.5, 0.5], to: [0.8, 0.5] }]);
+  await dragPointers(getGraph(page), [{ from: [0.5, 0.5], to: [0.8, 0.5] }]);
   await page.getByRole('button', { name: 'Calculate with these values' }).tap();
 
   await expect(page.getByRole('button', { name: 'Reset x' })).toBeVisible();

@@ -39,7 +39,7 @@ test('reports a privacy options form that cannot be shown', async () => {
 test.each(['inter', 'libertinus-serif'])('shows the license of the font %s', async (fontName) => {
   const { user } = await renderApp({ initialUrl: '/about' });
 
-  await pressLink(user, 'Licences');
+  await pressLink(user, 'Licenses');
   await pressLink(user, new RegExp(`^@expo-google-fonts/${fontName},`));
 
   expect(screen.getByText(/SIL OPEN FONT LICENSE Version 1\.1/)).toBeVisible();
@@ -48,5 +48,5 @@ test.each(['inter', 'libertinus-serif'])('shows the license of the font %s', asy
 test('shows the license list for a link to an unknown package', async () => {
   await renderApp({ initialUrl: '/license?name=unknown' });
 
-  expect(screen.getByRole('heading', { name: 'Licences' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Licenses' })).toBeVisible();
 });

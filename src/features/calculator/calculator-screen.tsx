@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSubmitCalculation } from '@/state/use-submit-calculation';
 import { Screen } from '@/ui/screen';
 import { AccentProvider } from '@/ui/theme/theme-context';
+import { useSafeAreaWidth } from '@/ui/use-column-width';
 
 import { CalculateButton } from './calculate-button';
 import { CalculateContext } from './calculate-context';
@@ -27,7 +28,8 @@ export function CalculatorScreen({ adBanner }: CalculatorScreenProps): ReactElem
   const calculate = useValidatedAction(useSubmitCalculation());
   useKeypadDismissal();
 
-  const bannerStyle = { marginLeft: -insets.left, marginRight: -insets.right };
+  const bodyMargin = Math.max(useSafeAreaWidth() - MAX_CALCULATOR_WIDTH, 0) / 2;
+  const bannerStyle = { marginLeft: -insets.left - bodyMargin, marginRight: -insets.right - bodyMargin };
 
   return (
     <AccentProvider fn={fn}>

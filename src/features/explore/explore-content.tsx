@@ -40,11 +40,11 @@ export function ExploreContent({ inputs, validatedInputs }: ExploreContentProps)
   const hasShiftSliders = useAtomValue(areOptionsOpenAtom) || hasOptionInEffect(inputs);
   const [parameterNames] = useState<ParameterName[]>(hasShiftSliders ? ['a', 'b', 'c', 'd'] : ['a', 'b']);
   const isLandscape = width > height;
-  const isLow = height < MIN_REGULAR_HEIGHT;
+  const isCompactHeight = height < MIN_REGULAR_HEIGHT;
   const minPlotPaneHeight = MIN_HEIGHT.plots + MIN_HEIGHT.readout * fontScale;
   const sidePanelWidth = Math.min(MAX_SIDE_PANEL_WIDTH, MAX_SIDE_PANEL_WIDTH_RATIO * safeAreaWidth);
   const plotPaneWidth = safeAreaWidth - 2 * SPACING.lg - SPACING.sm - sidePanelWidth;
-  const isReadoutInSidePanel = isLandscape && (!isLow || !parameterNames.includes('c'));
+  const isReadoutInSidePanel = isLandscape && (!isCompactHeight || !parameterNames.includes('c'));
 
   return (
     <ExploreAtomContext value={stateAtom}>
@@ -58,7 +58,7 @@ export function ExploreContent({ inputs, validatedInputs }: ExploreContentProps)
             style={[styles.plotPane, isLandscape ? { width: plotPaneWidth } : { height: minPlotPaneHeight }]}
           >
             <PaneWidthContext value={isLandscape ? plotPaneWidth + 2 * SPACING.lg : null}>
-              {!isReadoutInSidePanel && <Readout showsEquation={isLandscape || !isLow} />}
+              {!isReadoutInSidePanel && <Readout showsEquation={isLandscape || !isCompactHeight} />}
               <PlotCard fn={inputs.fn} angleUnit={inputs.angleUnit} />
             </PaneWidthContext>
           </View>
@@ -68,7 +68,7 @@ export function ExploreContent({ inputs, validatedInputs }: ExploreContentProps)
                 <Readout showsEquation />
               </PaneWidthContext>
             )}
-            <ControlPanel parameterNames={parameterNames} fillsHeight={isLandscape && isLow} />
+            <ControlPanel parameterNames={parameterNames} fillsHeight={isLandscape && isCompactHeight} />
           </View>
         </View>
       </Screen>

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -17,8 +17,8 @@ import { setParameter } from './explore-state';
 import { useUpdateExploreState } from './explore-store';
 import { type SliderStop } from './slider-stops';
 
-/** Fits `c = −5π/6`. A constant width keeps the track in place under a finger. */
-const LABEL_WIDTH = 92;
+/** Fit `c = −5π/6` and `a ≈ 1.234568·10³¹`. One width for all stops keeps the track from moving in a drag. */
+const LABEL_WIDTH = { short: 92, long: 128 };
 /** A longer label is set smaller and may wrap. */
 const MAX_SHORT_LABEL_LENGTH = 9;
 const THUMB_SIZE = 24;
@@ -27,6 +27,10 @@ interface ParameterSliderProps {
   name: ParameterName;
   stops: SliderStop[];
   selectedStop: SliderStop;
+}
+
+function hasLongLabel({ equation }: SliderStop): boolean {
+  return formatPlainText(equation).length > MAX_SHORT_LABEL_LENGTH;
 }
 
 export const ParameterSlider = memo(function ParameterSlider({
@@ -39,7 +43,7 @@ export const ParameterSlider = memo(function ParameterSlider({
   const { fontScale } = useWindowDimensions();
   const updateState = useUpdateExploreState();
   const selectedIndex = stops.indexOf(selectedStop);
-  const isLabelLong = formatPlainText(selectedStop.equation).length > MAX_SHORT_LABEL_LENGTH;
+  const labelWidth = useMemo(() => LABEL_WIDTH[stops.some(hasLongLabel) ? 'long' : 'short'], [stops]);
 
   function selectStop(index: number): void {
     const stop = stops[Math.round(index)];
@@ -57,9 +61,9 @@ export const ParameterSlider = memo(function ParameterSlider({
       <View aria-hidden style={styles.row}>
         <InlineFormula
           expression={selectedStop.equation}
-          size={isLabelLong ? 'caption' : 'body'}
+          size={hasLongLabel(selectedStop) ? 'caption' : 'body'}
           numberOfLines={0}
-          style={{ width: LABEL_WIDTH * fontScale }}
+          style={{ width: labelWidth * fontScale }}
         />
         <Slider
           testID={`slider-${name}`}

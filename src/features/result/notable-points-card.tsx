@@ -27,7 +27,7 @@ export function NotablePointsCard({
             expression={buildValueChain(SYMBOLS.y, y)}
             size="caption"
             color="textMuted"
-            numberOfLines={undefined}
+            numberOfLines={0}
           />
         );
         return (

@@ -24,22 +24,22 @@ interface ProofLayout {
 }
 
 /** Chooses the most compact layout in which the widest line of `proof` fits `contentWidth` unbroken. */
-function chooseLayout(proof: Proof, contentWidth: number, fontScale: number): ProofLayout {
+function selectLayout(proof: Proof, contentWidth: number, fontScale: number): ProofLayout {
   const leftSideWidth = (estimateFormulaWidth({ expression: proof.left }) + LEFT_SIDE_GAP) * fontScale;
   const lineWidths = proof.lines.map(({ expression }) =>
     estimateFormulaWidth({ expression, leadingOperator: '=' }),
   );
-  const spareWidth = contentWidth - (Math.max(...lineWidths) + MIN_REASON_WIDTH) * fontScale;
-  const isLeftSideInline = leftSideWidth <= spareWidth;
+  const remainingWidth = contentWidth - (Math.max(...lineWidths) + MIN_REASON_WIDTH) * fontScale;
+  const isLeftSideInline = leftSideWidth <= remainingWidth;
   const indent = isLeftSideInline ? leftSideWidth : SPACING.md;
-  return { isLeftSideInline, areReasonsInline: indent <= spareWidth, indent };
+  return { isLeftSideInline, areReasonsInline: indent <= remainingWidth, indent };
 }
 
 export function ProofCard({ proof }: { proof: Proof }): ReactElement {
   const { t } = useTranslation();
   const contentWidth = useCardContentWidth();
   const { fontScale } = useWindowDimensions();
-  const { isLeftSideInline, areReasonsInline, indent } = chooseLayout(proof, contentWidth, fontScale);
+  const { isLeftSideInline, areReasonsInline, indent } = selectLayout(proof, contentWidth, fontScale);
   const { title, claim } = describeProof(t, proof);
   const leftSide = <Formula expression={proof.left} />;
 

@@ -38,8 +38,8 @@ describe('QuantitiesCard', () => {
   });
 
   test.each([
-    ['Zeros', { dText: '1' }, 'The graph only touches the x-axis.'],
-    ['Zeros', { fn: 'sec' }, 'The x-axis runs between the branches.'],
+    ['Zeros', { dText: '1' }, 'The graph only touches the x‑axis.'],
+    ['Zeros', { fn: 'sec' }, 'The x‑axis runs between the branches.'],
     ['Phase shift', { cText: '−1' }, 'to the right'],
     ['Symmetry', { cText: '1' }, 'Neither even nor odd'],
   ])('shows the note of %s for %j', async (label, inputs, expectedText) => {

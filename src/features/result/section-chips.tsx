@@ -79,7 +79,7 @@ const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   touchTarget: { justifyContent: 'center' },
   chip: {
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.md,
     paddingVertical: 9,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,

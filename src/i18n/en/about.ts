@@ -32,8 +32,8 @@ export const about = {
   adPrivacyOptions: 'Ad privacy choices',
   adPrivacyOptionsFailed: 'Couldn’t open your ad privacy choices. Check your connection and try again.',
   licenses: {
-    title: 'Licences',
+    title: 'Licenses',
     introduction: 'This app is built with these open-source libraries and fonts.',
-    detailTitle: 'Licence',
+    detailTitle: 'License',
   },
 } as const;

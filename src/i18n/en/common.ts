@@ -8,7 +8,6 @@ export const common = {
   retry: 'Retry',
   tryAgain: 'Try again',
   undefinedAtPole: 'undefined (pole)',
-  scrollFormula: 'Swipe for more',
   angleUnits: { radians: 'Radians', degrees: 'Degrees' },
   fields: { a: 'Amplitude', b: 'Frequency', c: 'Phase', d: 'Vertical shift', x: 'Value', n: 'Step' },
   fieldLabel: '{{title}} {{variable}}',

@@ -1,6 +1,6 @@
 export const graph = {
   explore: 'Explore',
-  originNote: 'The {{axis}}-axis shows distances from {{symbol}} = {{value}}.',
+  originNote: 'The {{axis}}‑axis shows distances from {{symbol}} = {{value}}.',
   legend: {
     point: 'Your point',
     above: 'Your point, far above',

@@ -23,7 +23,7 @@ const parityExclusions = {
 
 const reasons = {
   substitute: 'Put in {{formula}}',
-  substituteReflection: 'Put in the mirror image of x',
+  substituteReflection: 'Put in the mirrored x',
   multiplyOut: 'Multiply out',
   reorder: 'Reorder',
   simplify: 'Simplify',

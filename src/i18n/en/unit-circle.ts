@@ -4,8 +4,8 @@ export const unitCircle = {
     sin: 'The sine is how high the point lies.',
     cos: 'The cosine is how far right the point lies.',
     tan: 'The tangent is the height at which the extended radius meets the vertical line beside the circle.',
-    csc: 'The cosecant is the height at which the line that touches the circle at the point meets the y-axis.',
-    sec: 'The secant is how far right the line that touches the circle at the point meets the x-axis.',
+    csc: 'The cosecant is the height at which the line that touches the circle at the point meets the y‑axis.',
+    sec: 'The secant is how far right the line that touches the circle at the point meets the x‑axis.',
     cot: 'The cotangent is how far right the extended radius meets the horizontal line above the circle.',
   },
   periods: {

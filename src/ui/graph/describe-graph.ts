@@ -5,7 +5,7 @@ import { buildValueChain, getPrimaryForm } from '@/math/expression/display-numbe
 import { type GraphLayout } from '@/math/plot/graph-layout';
 import { type Solution } from '@/math/solution/solution';
 
-function describeSubject(t: TFunction, result: Solution['result']): string {
+function describeMainResult(t: TFunction, result: Solution['result']): string {
   if (result.mode === 'step') {
     return t('graph.description.period', { interval: formatSpokenText(t, result.displayInterval.exact) });
   }
@@ -21,7 +21,7 @@ function describeSubject(t: TFunction, result: Solution['result']): string {
 export function describeResultGraph(t: TFunction, solution: Solution, layout: GraphLayout): string {
   const sentences = [
     t('graph.description.function', { equation: formatSpokenText(t, solution.equation) }),
-    describeSubject(t, solution.result),
+    describeMainResult(t, solution.result),
   ];
   if (layout.zeros.length > 0) sentences.push(t('graph.description.zeros'));
   if (layout.extrema.length > 0) sentences.push(t('graph.description.extrema'));

@@ -65,6 +65,6 @@ describe('ResultGraph', () => {
   test('names the origin of relative labels', async () => {
     await renderResultGraph({ bText: '1000000', xText: '1000000' });
 
-    expect(screen.getByText('The x-axis shows distances from x₀ = 1000000.')).toBeVisible();
+    expect(screen.getByText('The x‑axis shows distances from x₀ = 1000000.')).toBeVisible();
   });
 });
