@@ -19,7 +19,10 @@ function resetOptions(inputs: CalculatorInputs): CalculatorInputs {
 
 export const calculatorInputsAtom = atom<CalculatorInputs>(EMPTY_INPUTS);
 
-export const fieldErrorsAtom = atom<FieldErrors>({});
+/** One shared object, so that clearing errors that are already clear renders no field. */
+const NO_FIELD_ERRORS: FieldErrors = {};
+
+export const fieldErrorsAtom = atom(NO_FIELD_ERRORS);
 
 /** Keeps the options open while none of them is in effect. */
 const shouldKeepOptionsOpenAtom = atom(false);
@@ -42,5 +45,5 @@ export const editInputsAtom = atom(null, (get, set, changes: Partial<CalculatorI
 /** Replaces the whole form of the Calculator. */
 export const loadInputsAtom = atom(null, (_get, set, inputs: CalculatorInputs) => {
   set(calculatorInputsAtom, inputs);
-  set(fieldErrorsAtom, {});
+  set(fieldErrorsAtom, NO_FIELD_ERRORS);
 });

@@ -70,10 +70,10 @@ export function SolutionLayout({
   const steps: Section = {
     id: 'steps',
     content: (
-      <>
+      <IncrementalMount>
         <SectionHeading title={t('result.sections.steps')} />
         <StepsCard steps={solution.steps} />
-      </>
+      </IncrementalMount>
     ),
   };
   const proofs: Section = {
