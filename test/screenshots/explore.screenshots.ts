@@ -1,5 +1,6 @@
 import { saveScreenshot } from './save-screenshot';
-import { dragPointers, getGraph, openExplore } from '../browser/explore-actions';
+import { dragPointers } from '../browser/drag-pointers';
+import { getGraph, openExplore } from '../browser/explore-actions';
 import { expect, test } from '../browser/fixtures';
 
 const LONGEST_TEXT = '12345678901234567890123456789012';
