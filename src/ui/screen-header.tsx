@@ -30,7 +30,7 @@ export function ScreenHeader({ title, leadingButton, children }: ScreenHeaderPro
       ) : (
         <IconButton label={t('common.back')} icon={ChevronLeft} onPress={() => router.back()} />
       )}
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
         {title}
       </AppText>
       {children}

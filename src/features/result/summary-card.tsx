@@ -111,9 +111,9 @@ const useStyles = createStylesHook((colors) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'baseline',
-    gap: 6,
+    gap: SPACING.xs,
     maxWidth: '100%',
-    paddingHorizontal: 10,
+    paddingHorizontal: 9,
     paddingVertical: 5,
     borderRadius: RADIUS.card,
     backgroundColor: colors.heroChip,
