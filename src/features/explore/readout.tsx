@@ -20,6 +20,9 @@ const VALUE_ROW_HEIGHT = 64;
 /** The room that the name of a point needs beside its value. A pole also has the words "is undefined". */
 const NAME_WIDTH = { pole: 170, other: 136 };
 
+/** A larger name would break inside a word. */
+const MAX_NAME_FONT_SCALE = 1.5;
+
 function Equation(): ReactElement {
   const equation = buildFunctionEquation(useExploreValue('trigFunction'));
   return <InlineFormula expression={equation} color="textMuted" numberOfLines={0} />;
@@ -57,7 +60,7 @@ function TracedPoint(): ReactElement {
       )}
       {name !== null && (
         <View style={styles.chip}>
-          <AppText variant="label" color="accent">
+          <AppText variant="label" color="accent" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
             {name}
           </AppText>
         </View>

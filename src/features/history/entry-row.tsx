@@ -1,7 +1,7 @@
 import { type TFunction } from 'i18next';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type PressableProps, View } from 'react-native';
+import { type PressableProps, useWindowDimensions, View } from 'react-native';
 
 import { formatPlainText } from '@/math/expression/format-plain-text';
 import { type Calculation } from '@/storage/calculation-row';
@@ -25,6 +25,9 @@ const TIMESTAMP_PROPS = { variant: 'captionMedium', color: 'textMuted' } as cons
 
 /** A longer formula is set smaller, and the timestamp moves below it to leave it the full width. */
 const MAX_SHORT_FORMULA_LENGTH = 32;
+
+/** With larger text, the timestamp is below every formula. */
+const MAX_SIDE_TIMESTAMP_FONT_SCALE = 1.3;
 
 function renderResult(t: TFunction, result: ResultSummary): ReactElement {
   switch (result.kind) {
@@ -66,8 +69,10 @@ export function EntryRow({
   const { t } = useTranslation();
   const rowStyles = useRowStyles();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { date, time } = formatTimestamp(createdAt);
   const isFormulaLong = formatPlainText(summary.formula).length > MAX_SHORT_FORMULA_LENGTH;
+  const isTimestampBelow = isFormulaLong || fontScale > MAX_SIDE_TIMESTAMP_FONT_SCALE;
 
   return (
     <Touchable
@@ -95,9 +100,9 @@ export function EntryRow({
           )}
         </View>
         <View style={styles.line}>{renderResult(t, summary.result)}</View>
-        {isFormulaLong && <AppText {...TIMESTAMP_PROPS}>{`${date}, ${time}`}</AppText>}
+        {isTimestampBelow && <AppText {...TIMESTAMP_PROPS}>{`${date}, ${time}`}</AppText>}
       </View>
-      {!isFormulaLong && (
+      {!isTimestampBelow && (
         <AppText {...TIMESTAMP_PROPS} style={styles.timestamp}>{`${date}\n${time}`}</AppText>
       )}
     </Touchable>
