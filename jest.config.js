@@ -34,6 +34,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first test of a file loads the whole app, which Babel transforms when the cache is empty.
   testTimeout: 120_000,
+  // A worker's heap grows with each file that renders the app; above this size it is restarted.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       displayName: 'math',
