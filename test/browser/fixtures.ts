@@ -3,6 +3,13 @@ import { test as baseTest, expect } from '@playwright/test';
 import { DEVICES, type DeviceOptions } from './devices';
 import { RENDER_FAULT_MESSAGE } from '../fakes/render-fault';
 
+/** The error screen's scenario, and a notice that Reanimated prints in a development bundle. */
+const EXPECTED_MESSAGES = [RENDER_FAULT_MESSAGE, '[Reanimated] Reduced motion setting is enabled'];
+
+function isUnexpectedMessage(message: string) {
+  return !EXPECTED_MESSAGES.some((expectedMessage) => message.includes(expectedMessage));
+}
+
 /** Playwright's `test` on an emulated device with safe areas. An uncaught error or a console warning fails the test. */
 export const test = baseTest.extend<DeviceOptions>({
   deviceName: ['phone', { option: true }],
@@ -23,7 +30,7 @@ export const test = baseTest.extend<DeviceOptions>({
 
     await provideFixture(page);
 
-    expect(errorMessages.filter((message) => !message.includes(RENDER_FAULT_MESSAGE))).toEqual([]);
+    expect(errorMessages.filter(isUnexpectedMessage)).toEqual([]);
   },
 });
 
