@@ -24,8 +24,8 @@ export const test = baseTest.extend<DeviceOptions>({
     // Unlike the `console` event, this one omits the browser's own reports of failed requests.
     await devTools.send('Runtime.enable');
     devTools.on('Runtime.consoleAPICalled', ({ type, args }) => {
-      if (type === 'warning' || type === 'error')
-        errorMessages.push(String(args[0]?.value ?? args[0]?.description));
+      const message = args.map((argument) => argument.value ?? argument.description).join(' ');
+      if (type === 'warning' || type === 'error') errorMessages.push(message);
     });
 
     await provideFixture(page);
